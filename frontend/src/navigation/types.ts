@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type MainTabParamList = {
+  Meetings: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  PasswordReset: { email: string };
+  Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
+  NewMeeting: undefined;
+  Paywall: { returnsToNewMeeting: boolean };
+  Glossary: undefined;
+  Live: undefined;
+  MeetingDetail: {
+    meetingId: string;
+    initialTab?: 'transcript' | 'summary';
+    /** The segment to scroll to. */
+    segmentIndex?: number;
+    /** The search to highlight. */
+    query?: string;
+  };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+  RootStackParamList,
+  Name
+>;
