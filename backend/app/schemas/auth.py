@@ -1,37 +1,67 @@
 """Requests and responses of the /auth and /account routes."""
 
-from typing import Literal
+import unicodedata
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import BaseModel, EmailStr, Field
+from pydantic import AfterValidator, BaseModel, BeforeValidator, EmailStr, Field, StringConstraints
 
 from app.schemas.base import CamelModel, Lang
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
+MAX_TOKEN_LENGTH = 8192
+RESET_CODE_LENGTH = 6
+
+
+def normalize_typed_text(value: object) -> object:
+    """Give full-width and decomposed characters their standard form."""
+    return unicodedata.normalize("NFKC", value) if isinstance(value, str) else value
+
+
+def normalize_reset_code(value: object) -> object:
+    text = normalize_typed_text(value)
+    return "".join(text.split()) if isinstance(text, str) else text
+
+
+Provider = Literal["apple", "google"]
+Email = Annotated[EmailStr, BeforeValidator(normalize_typed_text), AfterValidator(str.lower)]
+Token = Annotated[str, StringConstraints(max_length=MAX_TOKEN_LENGTH)]
+ResetCode = Annotated[
+    str,
+    StringConstraints(pattern=f"^[0-9]{{{RESET_CODE_LENGTH}}}$"),
+    BeforeValidator(normalize_reset_code),
+]
 
 
 class SignupRequest(CamelModel):
-    email: EmailStr
+    email: Email
     password: str = Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
 
 
+class LoginForm(BaseModel):
+    """OAuth2's password grant, whose other fields are ignored."""
+
+    username: Email
+    password: str = Field(max_length=MAX_PASSWORD_LENGTH)
+
+
 class RefreshRequest(CamelModel):
-    refresh_token: str
+    refresh_token: Token
 
 
 class PlatformSignInRequest(CamelModel):
-    provider: Literal["apple", "google"]
-    identity_token: str
+    provider: Provider
+    identity_token: Token
 
 
 class ResetCodeRequest(CamelModel):
-    email: EmailStr
+    email: Email
     lang: Lang = Field(description="The language of the mail.")
 
 
 class PasswordResetRequest(SignupRequest):
-    code: str = Field(description="The six digits from the mail.")
+    code: ResetCode = Field(description="The six digits from the mail.")
 
 
 class TokenResponse(BaseModel):

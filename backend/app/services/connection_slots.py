@@ -1,0 +1,113 @@
+"""Counts each account's live sockets across processes, as leases in a Redis sorted set."""
+
+import asyncio
+import logging
+import time
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from typing import NamedTuple
+
+from redis.asyncio import Redis
+from redis.asyncio.client import Pipeline
+from redis.exceptions import RedisError
+
+from app.core.errors import ApiError
+from app.schemas.errors import ErrorCode
+from app.services.sessions import SignedInAccount
+
+RENEWAL_INTERVAL_SECONDS = 10.0
+# The slots of a crashed process are free after this time.
+LEASE_SECONDS = 30
+
+logger = logging.getLogger(__name__)
+
+
+class Slot(NamedTuple):
+    """Slots sort from the oldest socket to the newest."""
+
+    opened_at_ns: int
+    session_id: str
+
+    def encode(self) -> str:
+        return f"{self.opened_at_ns}:{self.session_id}"
+
+    @classmethod
+    def decode(cls, member: bytes) -> "Slot":
+        opened_at_ns, session_id = member.decode().split(":")
+        return cls(int(opened_at_ns), session_id)
+
+
+def choose_slot_to_drop(holders: list[Slot], candidate: Slot) -> Slot:
+    """Choose the oldest socket whose session has a later one, or else `candidate` itself.
+
+    A phone holds one meeting at a time, so such a socket is one that the phone has abandoned.
+    """
+    slots = [*sorted(holders), candidate]
+    latest_by_session = {slot.session_id: slot for slot in slots}
+    return next((slot for slot in slots if slot != latest_by_session[slot.session_id]), candidate)
+
+
+class ConnectionSlots:
+    def __init__(self, redis: Redis, slots_per_account: int) -> None:
+        self._redis = redis
+        self._slots_per_account = slots_per_account
+
+    @asynccontextmanager
+    async def hold_slot(self, account: SignedInAccount) -> AsyncIterator[None]:
+        """Raise ApiError if no slot is free; cancel the body and raise it if the slot is lost."""
+        key = f"connections:{account.uid}"
+        slot = Slot(time.time_ns(), str(account.session_id))
+        if not await self._write_lease(key, slot, can_evict=True):
+            raise self._build_limit_error()
+
+        try:
+            async with asyncio.timeout(None) as eviction:
+                renewal = asyncio.create_task(self._renew_until_evicted(key, slot, eviction))
+                try:
+                    yield
+                finally:
+                    renewal.cancel()
+        except TimeoutError:
+            if eviction.expired():
+                raise self._build_limit_error() from None
+            raise
+        finally:
+            with suppress(RedisError):  # The lease then expires by itself.
+                await self._redis.zrem(key, slot.encode())
+
+    async def _renew_until_evicted(self, key: str, slot: Slot, eviction: asyncio.Timeout) -> None:
+        while True:
+            await asyncio.sleep(RENEWAL_INTERVAL_SECONDS)
+            if not await self._write_lease(key, slot, can_evict=False):
+                eviction.reschedule(asyncio.get_running_loop().time())
+                return
+
+    async def _write_lease(self, key: str, slot: Slot, *, can_evict: bool) -> bool:
+        """Take or renew `slot`; return False if it is refused. A Redis outage refuses nothing."""
+
+        async def update_leases(pipeline: Pipeline) -> bool:
+            now = time.time()
+            members = await pipeline.zrangebyscore(key, now, "+inf")
+            holders = [Slot.decode(member) for member in members]
+            pipeline.multi()
+            if slot not in holders and len(holders) >= self._slots_per_account:
+                dropped_slot = choose_slot_to_drop(holders, slot) if can_evict else slot
+                if dropped_slot == slot:
+                    return False
+                pipeline.zrem(key, dropped_slot.encode())
+            pipeline.zremrangebyscore(key, "-inf", now)
+            pipeline.zadd(key, {slot.encode(): now + LEASE_SECONDS})
+            pipeline.expire(key, LEASE_SECONDS)
+            return True
+
+        try:
+            return bool(await self._redis.transaction(update_leases, key, value_from_callable=True))
+        except RedisError as error:
+            logger.warning("Connection limit not checked: %s", error)
+            return True
+
+    def _build_limit_error(self) -> ApiError:
+        return ApiError(
+            ErrorCode.CONNECTION_LIMIT,
+            f"the account already has {self._slots_per_account} live connections",
+        )
