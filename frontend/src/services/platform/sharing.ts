@@ -1,0 +1,39 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { Sharing } from '../../types/services';
+
+function getExportDirectory(...pathSegments: string[]): Directory {
+  return new Directory(Paths.cache, 'exports', ...pathSegments);
+}
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
+export function createSharing(): Sharing {
+  return {
+    // The file outlives the share sheet: on Android the receiving app reads it later.
+    async shareMarkdownFile({ uid, meetingId, fileName, content }) {
+      const directory = getExportDirectory(uid, meetingId);
+      directory.create({ intermediates: true, idempotent: true });
+      const file = new File(directory, fileName);
+      await file.write(content);
+      await shareAsync(file.uri, { mimeType: 'text/markdown' });
+    },
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+    async deleteMeetingExports(uid, meetingId) {
+      deleteDirectory(getExportDirectory(uid, meetingId));
+    },
+    async deleteAccountExports(uid) {
+      deleteDirectory(getExportDirectory(uid));
+    },
+  };
+}
