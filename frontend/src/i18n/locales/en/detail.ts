@@ -89,4 +89,4 @@ export const detail = {
     unfinishedMessage: 'The summary is written when you end it.',
     returnToMeeting: 'Return to meeting',
   },
-};
+} as const;

@@ -73,4 +73,4 @@ export const live = {
     empty: 'Start speaking. The conversation appears here in English.',
     notTranslated: 'Not translated yet',
   },
-};
+} as const;

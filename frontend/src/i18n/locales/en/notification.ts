@@ -3,4 +3,4 @@ export const notification = {
   recordingTitle: 'Tolka is listening',
   pausedTitle: 'Meeting paused',
   body: 'Tap to return to your meeting.',
-};
+} as const;

@@ -1,6 +1,7 @@
-import type { live as english } from '../en/live';
+import type { Translation } from '../../types';
+import type { live as en } from '../en/live';
 
-export const live: typeof english = {
+export const live: Translation<typeof en> = {
   leave: 'Quay lại danh sách cuộc họp',
   timer: 'Thời gian họp {{time}}',
   pause: 'Tạm dừng',

@@ -1,6 +1,7 @@
-import type { notification as english } from '../en/notification';
+import type { Translation } from '../../types';
+import type { notification as en } from '../en/notification';
 
-export const notification: typeof english = {
+export const notification: Translation<typeof en> = {
   channelName: 'Cuộc họp đang diễn ra',
   recordingTitle: 'Tolka đang nghe',
   pausedTitle: 'Cuộc họp đã tạm dừng',

@@ -1,6 +1,7 @@
-import type { detail as english } from '../en/detail';
+import type { Translation } from '../../types';
+import type { detail as en } from '../en/detail';
 
-export const detail: typeof english = {
+export const detail: Translation<typeof en> = {
   transcriptTab: '记录',
   summaryTab: '摘要',
   tabs: '会议内容',

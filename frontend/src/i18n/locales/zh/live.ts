@@ -1,6 +1,7 @@
-import type { live as english } from '../en/live';
+import type { Translation } from '../../types';
+import type { live as en } from '../en/live';
 
-export const live: typeof english = {
+export const live: Translation<typeof en> = {
   leave: '返回会议列表',
   timer: '会议时长 {{time}}',
   pause: '暂停',

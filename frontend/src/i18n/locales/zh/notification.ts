@@ -1,6 +1,7 @@
-import type { notification as english } from '../en/notification';
+import type { Translation } from '../../types';
+import type { notification as en } from '../en/notification';
 
-export const notification: typeof english = {
+export const notification: Translation<typeof en> = {
   channelName: '进行中的会议',
   recordingTitle: 'Tolka 正在收音',
   pausedTitle: '会议已暂停',
