@@ -1,12 +1,13 @@
 """Requests and response of POST /summary and POST /summary/translation."""
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from app.schemas.base import CamelModel, Lang
 from app.schemas.glossary import Glossary
 from app.schemas.translation import MAX_SEGMENT_TEXT_LENGTH
 
 MAX_SUMMARY_SEGMENTS = 20_000
+MAX_SUMMARY_TEXTS = 1000
 
 
 class SummarySegment(CamelModel):
@@ -31,11 +32,24 @@ class SummaryContent(CamelModel):
     topics: list[Topic]
     action_items: list[ActionItem]
 
+    def list_texts(self) -> list[str]:
+        texts = [text for topic in self.topics for text in (topic.title, *topic.points)]
+        for item in self.action_items:
+            texts += [text for text in (item.text, item.owner, item.due_date) if text]
+        return texts
+
 
 class SummaryRequest(CamelModel):
     summary_lang: Lang
     segments: list[SummarySegment] = Field(min_length=1, max_length=MAX_SUMMARY_SEGMENTS)
     glossary: Glossary = Field(default_factory=list)
+
+    @field_validator("segments")
+    @classmethod
+    def reject_empty_transcript(cls, segments: list[SummarySegment]) -> list[SummarySegment]:
+        if not any(segment.original_text.strip() for segment in segments):
+            raise ValueError("every originalText is empty")
+        return segments
 
 
 class SummaryTranslationRequest(CamelModel):
@@ -44,6 +58,16 @@ class SummaryTranslationRequest(CamelModel):
     summary_lang: Lang
     summary: SummaryContent
     glossary: Glossary = Field(default_factory=list)
+
+    @field_validator("summary")
+    @classmethod
+    def check_summary_size(cls, summary: SummaryContent) -> SummaryContent:
+        texts = summary.list_texts()
+        if len(texts) > MAX_SUMMARY_TEXTS:
+            raise ValueError(f"summary has more than {MAX_SUMMARY_TEXTS} texts")
+        if any(len(text) > MAX_SEGMENT_TEXT_LENGTH for text in texts):
+            raise ValueError(f"a text is longer than {MAX_SEGMENT_TEXT_LENGTH} characters")
+        return summary
 
 
 class SummaryResponse(SummaryContent):
