@@ -18,7 +18,7 @@ from dev.inbox import Inbox
 from dev.prerequisites import PrerequisiteError, check_port, check_redis, prepare_database
 from dev.seed import DEMO_EMAIL, DEMO_PASSWORD, seed_demo_account
 
-WORKER_COMMAND = ["celery", "--quiet", "-A", "app.worker", "worker", "--pool=threads"]
+WORKER_COMMAND = ["celery", "--quiet", "-A", "app.worker", "worker"]
 GRACEFUL_SHUTDOWN_SECONDS = 2
 
 

@@ -35,7 +35,9 @@ RETRY_AFTER_HEADER = {
 class ApiError(Exception):
     """A failure that the client is told about. `detail` must not quote the client's input."""
 
-    def __init__(self, code: ErrorCode, detail: str, retry_after_seconds: int | None = None):
+    def __init__(
+        self, code: ErrorCode, detail: str, retry_after_seconds: int | None = None
+    ) -> None:
         super().__init__(detail)
         self.code = code
         self.detail = detail

@@ -31,6 +31,10 @@ class TokenClaims:
     session_id: UUID
 
 
+def load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(claims: TokenClaims, kind: TokenKind, secret_key: SecretStr) -> str:
     payload = {
         "sub": str(claims.uid),
@@ -39,14 +43,14 @@ def encode_token(claims: TokenClaims, kind: TokenKind, secret_key: SecretStr) ->
         "aud": kind.value,
         "exp": datetime.now(UTC) + TOKEN_LIFETIMES[kind],
     }
-    return jwt.encode(payload, secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_key(secret_key), ALGORITHM)
 
 
 def decode_token(token: str, kind: TokenKind, secret_key: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            secret_key.get_secret_value(),
+            load_key(secret_key),
             algorithms=[ALGORITHM],
             audience=kind.value,
             options={"require": ["sub", "ver", "sid", "exp"]},
