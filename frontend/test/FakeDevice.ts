@@ -2,6 +2,7 @@ import type { Device, HapticKind, Unsubscribe } from '../src/types/services';
 
 export class FakeDevice implements Device {
   readonly haptics: HapticKind[] = [];
+  readonly announcements: string[] = [];
   readonly openedUrls: string[] = [];
   vibrationCount = 0;
   keepAwakeCount = 0;
@@ -20,6 +21,10 @@ export class FakeDevice implements Device {
 
   vibrate(): void {
     this.vibrationCount += 1;
+  }
+
+  announce(text: string): void {
+    this.announcements.push(text);
   }
 
   keepScreenAwake(): Unsubscribe {

@@ -130,6 +130,8 @@ export interface Device {
   playHaptic(kind: HapticKind): void;
   /** A vibration that is noticed with the phone on the table or the screen locked. */
   vibrate(): void;
+  /** Queues `text` for the screen reader. */
+  announce(text: string): void;
   keepScreenAwake(): Unsubscribe;
   openSystemSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
