@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Theme } from '../../styles/theme';
+import { useStyles, useTheme } from '../../styles/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { TONE_COLORS, type Tone } from './tones';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  /** Announced to screen readers whenever it changes. */
+  message: string;
+  /** A short value at the end, such as a timer. It is not announced. */
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+  /** Square corners, for a banner that spans the screen. */
+  isFullWidth?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  tone,
+  icon,
+  message,
+  detail,
+  action,
+  onDismiss,
+  isFullWidth = false,
+  style,
+}: BannerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const { content, ground } = TONE_COLORS[tone];
+  useAnnouncement(message);
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        !isFullWidth && styles.rounded,
+        { backgroundColor: colors[ground] },
+        style,
+      ]}
+    >
+      <Icon name={icon} color={content} />
+      <View style={styles.body}>
+        <AppText
+          role="alert"
+          variant="label"
+          weight="medium"
+          color={content}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <AppText variant="label" weight="bold" color={content}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      {detail !== undefined && (
+        <AppText variant="label" weight="medium" color={content} style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          variant="plain"
+          color={content}
+          accessibilityLabel={t('common.dismiss')}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ radii, spacing, touchTarget }: Theme) =>
+  StyleSheet.create({
+    banner: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      paddingHorizontal: spacing.lg,
+    },
+    rounded: { borderRadius: radii.input },
+    body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.md },
+    action: {
+      minHeight: touchTarget,
+      justifyContent: 'center',
+      marginLeft: 'auto',
+      marginRight: -spacing.sm,
+      paddingHorizontal: spacing.sm,
+      borderRadius: radii.input,
+    },
+    detail: { fontVariant: ['tabular-nums'] },
+    dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
+  });

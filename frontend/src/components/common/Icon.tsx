@@ -1,0 +1,21 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactNode } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+
+import type { ColorName } from '../../styles/colors';
+import { useTheme } from '../../styles/useTheme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  style?: StyleProp<TextStyle>;
+}
+
+/** Always decorative: the control or the text beside it carries the label. */
+export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+}

@@ -1,0 +1,137 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Theme } from '../../styles/theme';
+import { useStyles, useTheme } from '../../styles/useTheme';
+import { IconButton } from './IconButton';
+import { OverlayHeading } from './OverlayHeading';
+
+export interface SheetPanelProps {
+  title: string;
+  /** Takes the title's position; `children` then show the title. */
+  headerContent?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view beneath the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+}
+
+const CLOSE_DISTANCE = 96;
+const CLOSE_VELOCITY = 800;
+
+/** The panel of a sheet, at the bottom of its parent. A tap above it or a downward drag closes it. */
+export function SheetPanel({
+  title,
+  headerContent,
+  onClose,
+  children,
+  footer,
+}: SheetPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { durations, spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  useEffect(() => Keyboard.dismiss, []);
+
+  const dragGesture = usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: ({ translationY }) => {
+      dragOffset.set(Math.max(0, translationY));
+    },
+    onDeactivate: ({ translationY, velocityY }) => {
+      if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) scheduleOnRN(onClose);
+      // Also after `onClose`, which may ask for confirmation and leave the sheet open.
+      dragOffset.set(withTiming(0, { duration: durations.slow }));
+    },
+  });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset that the panel already pads.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.container}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={[styles.outside, { minHeight: insets.top + spacing.sm }]}
+      />
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, dragStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              <View style={styles.title}>
+                {headerContent ?? <OverlayHeading>{title}</OverlayHeading>}
+              </View>
+              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors, maxContentWidth, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    container: { flex: 1 },
+    outside: { flexGrow: 1 },
+    panel: {
+      flexShrink: 1,
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: maxContentWidth,
+      backgroundColor: colors.card,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+    },
+    handle: {
+      alignSelf: 'center',
+      width: 40,
+      height: 4,
+      marginTop: spacing.sm,
+      borderRadius: radii.pill,
+      backgroundColor: colors.border,
+    },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingHorizontal: spacing.xl,
+      paddingVertical: spacing.sm,
+    },
+    title: { flex: 1 },
+    content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+    footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  });

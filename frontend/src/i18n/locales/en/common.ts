@@ -1,0 +1,33 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  retry: 'Retry',
+  save: 'Save',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  openSettings: 'Open Settings',
+  from: 'From',
+  to: 'To',
+  readerLang: 'I read',
+  duration: {
+    seconds: '{{seconds}} s',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursMinutes: '{{hours}} h {{minutes}} min',
+  },
+  today: 'Today',
+  yesterday: 'Yesterday',
+  fault: {
+    title: 'This screen stopped working',
+    message: 'Your meetings are safe, and a recording in progress keeps going.',
+    reload: 'Reload',
+  },
+  storageNotice: {
+    saveFailed: 'Couldn’t save to this phone. Free up some storage space.',
+    recordUnreadable: 'A damaged record couldn’t be read. Your other meetings are safe.',
+    newerFormat: 'Some records come from a newer version of Tolka. Update the app to open them.',
+  },
+} as const;

@@ -1,0 +1,36 @@
+import type { Translation } from '../../types';
+import type { common as en } from '../en/common';
+
+export const common: Translation<typeof en> = {
+  back: 'Quay lại',
+  cancel: 'Hủy',
+  close: 'Đóng',
+  delete: 'Xóa',
+  dismiss: 'Bỏ qua',
+  retry: 'Thử lại',
+  save: 'Lưu',
+  loading: 'Đang tải',
+  clearSearch: 'Xóa nội dung tìm kiếm',
+  openSettings: 'Mở Cài đặt',
+  from: 'Từ',
+  to: 'Sang',
+  readerLang: 'Tôi đọc',
+  duration: {
+    seconds: '{{seconds}} giây',
+    minutes: '{{minutes}} phút',
+    hours: '{{hours}} giờ',
+    hoursMinutes: '{{hours}} giờ {{minutes}} phút',
+  },
+  today: 'Hôm nay',
+  yesterday: 'Hôm qua',
+  fault: {
+    title: 'Màn hình này gặp sự cố',
+    message: 'Các cuộc họp của bạn vẫn an toàn, và bản ghi đang chạy vẫn tiếp tục.',
+    reload: 'Tải lại',
+  },
+  storageNotice: {
+    saveFailed: 'Không lưu được vào điện thoại. Hãy giải phóng bớt dung lượng.',
+    recordUnreadable: 'Không đọc được một bản ghi bị hỏng. Các cuộc họp khác vẫn an toàn.',
+    newerFormat: 'Một số bản ghi thuộc phiên bản Tolka mới hơn. Hãy cập nhật ứng dụng để mở.',
+  },
+};
