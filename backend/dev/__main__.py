@@ -11,10 +11,9 @@ import uvicorn
 
 from app.core.config import Settings
 from app.core.uvicorn_options import UVICORN_OPTIONS
-from dev.api import create_dev_app
+from dev.api import open_dev_app
 from dev.child_processes import run_module
 from dev.environment import LOOPBACK_HOST, DevEnvironment, apply_dev_defaults
-from dev.inbox import Inbox
 from dev.prerequisites import PrerequisiteError, check_port, check_redis, prepare_database
 from dev.seed import DEMO_EMAIL, DEMO_PASSWORD, seed_demo_account
 
@@ -68,12 +67,10 @@ async def run_services(
 ) -> None:
     await seed_demo_account(settings.database_url)
     async with AsyncExitStack() as stack:
-        inbox = Inbox()
-        if environment.uses_inbox:
-            settings = await stack.enter_async_context(inbox.serve(settings))
-        app = create_dev_app(settings, inbox, uses_fake_processors=environment.uses_fake_processors)
-        options = UVICORN_OPTIONS | {"timeout_graceful_shutdown": GRACEFUL_SHUTDOWN_SECONDS}
-        server = uvicorn.Server(uvicorn.Config(app, arguments.host, arguments.port, **options))
+        app = await stack.enter_async_context(open_dev_app(settings, environment))
+        config = uvicorn.Config(app, arguments.host, arguments.port, **UVICORN_OPTIONS)
+        config.timeout_graceful_shutdown = GRACEFUL_SHUTDOWN_SECONDS
+        server = uvicorn.Server(config)
         # Uvicorn raises the signal again after it stops, which by default would skip the clean-up.
         for stop_signal in (signal.SIGINT, signal.SIGTERM):
             signal.signal(stop_signal, server.handle_exit)

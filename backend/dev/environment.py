@@ -2,6 +2,7 @@
 
 import os
 import secrets
+from collections.abc import Mapping
 from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
@@ -27,14 +28,14 @@ LOCAL_DEFAULTS = {
 
 
 def read_configured_values() -> dict[str, str]:
-    sources = [dotenv_values(ENV_FILE), os.environ]
+    sources: list[Mapping[str, str | None]] = [dotenv_values(ENV_FILE), os.environ]
     return {name: value for source in sources for name, value in source.items() if value}
 
 
 def build_fake_processor_values(configured: dict[str, str], port: int) -> dict[str, str]:
     """Point each processor that has no configured address at the fake on `port`."""
     base_url = f"http://{LOOPBACK_HOST}:{port}/v1"
-    values = {}
+    values: dict[str, str] = {}
     if "TRANSCRIPTION_BASE_URL" not in configured:
         values |= {"TRANSCRIPTION_BASE_URL": base_url, "TRANSCRIPTION_MODEL": "fake"}
     if "CHAT_BASE_URL" not in configured:

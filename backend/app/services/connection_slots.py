@@ -5,7 +5,7 @@ import logging
 import time
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
 from redis.asyncio import Redis
 from redis.asyncio.client import Pipeline
@@ -87,9 +87,9 @@ class ConnectionSlots:
 
         async def update_leases(pipeline: Pipeline) -> bool:
             now = time.time()
-            members = await pipeline.zrangebyscore(key, now, "+inf")
+            members = cast(list[bytes], await pipeline.zrangebyscore(key, now, "+inf"))
             holders = [Slot.decode(member) for member in members]
-            pipeline.multi()
+            pipeline.multi()  # type: ignore[no-untyped-call]
             if slot not in holders and len(holders) >= self._slots_per_account:
                 dropped_slot = choose_slot_to_drop(holders, slot) if can_evict else slot
                 if dropped_slot == slot:
