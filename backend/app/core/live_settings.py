@@ -14,7 +14,7 @@ class LiveSettings(BaseSettings):
 
     # Processor load.
     live_partials_enabled: bool = True
-    live_partial_interval_ms: int = Field(default=1_100, ge=100)
+    live_partial_interval_ms: int = Field(default=1_100, ge=300)
     live_partial_cooldown_seconds: float = Field(default=300, ge=0)
     live_max_concurrent_utterances: int = Field(default=8, ge=1)
 

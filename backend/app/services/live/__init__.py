@@ -1,0 +1,1 @@
+"""The stages between a meeting's audio and its segments. pipeline.py connects them."""

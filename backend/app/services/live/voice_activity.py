@@ -1,0 +1,50 @@
+"""Speech probabilities from the Silero voice activity model."""
+
+from importlib.metadata import distribution
+
+import numpy as np
+from onnxruntime import InferenceSession, SessionOptions
+
+from app.schemas.live import CHUNK_SAMPLES
+
+FRAME_MS = 32
+FRAME_SAMPLES = 512
+# The model reads each frame together with the end of the previous one.
+CONTEXT_SAMPLES = 64
+STATE_SHAPE = (1, 1, 128)
+MODEL_PATH = "silero_vad/data/silero_vad_16k_sequence.onnx"
+
+
+def load_voice_activity_model() -> InferenceSession:
+    """Load the model from its package's data. Importing the package would need PyTorch."""
+    options = SessionOptions()
+    options.inter_op_num_threads = 1
+    options.intra_op_num_threads = 1
+    path = distribution("silero-vad").locate_file(MODEL_PATH)
+    return InferenceSession(str(path), options, providers=["CPUExecutionProvider"])
+
+
+class VoiceActivityDetector:
+    """Holds the model's state for consecutive chunks, starting at first_seq."""
+
+    def __init__(self, model: InferenceSession, first_seq: int) -> None:
+        self._model = model
+        self._hidden_state = np.zeros(STATE_SHAPE, np.float32)
+        self._cell_state = np.zeros(STATE_SHAPE, np.float32)
+        # Frames are aligned to meeting time, so a resumed connection scores the same frames.
+        frame_offset = first_seq * CHUNK_SAMPLES % FRAME_SAMPLES
+        self._samples = np.zeros(CONTEXT_SAMPLES + frame_offset, np.float32)
+
+    def score_chunk(self, pcm: bytes) -> list[float]:
+        """Return the speech probability of each of the 3 or 4 frames that this chunk completes."""
+        samples = np.concatenate((self._samples, np.frombuffer(pcm, "<i2") / np.float32(32768)))
+        window = CONTEXT_SAMPLES + FRAME_SAMPLES
+        offsets = range(0, len(samples) - window + 1, FRAME_SAMPLES)
+        frames = np.array([samples[offset : offset + window] for offset in offsets])
+        self._samples = samples[len(frames) * FRAME_SAMPLES :]
+        probabilities, self._hidden_state, self._cell_state = self._model.run(
+            ["speech_probs", "hn", "cn"],
+            {"input": frames, "h": self._hidden_state, "c": self._cell_state},
+        )
+        scores: list[float] = probabilities.ravel().tolist()
+        return scores
