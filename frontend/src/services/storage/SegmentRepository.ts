@@ -1,0 +1,85 @@
+import type { Segment } from '../../types/meeting';
+import { AppError } from '../api/errors';
+import { getAccountPrefix, getMeetingPrefix, getSegmentPageKey, groupPagesByMeeting } from './keys';
+import type { RecordStore } from './RecordStore';
+import { segmentPageSchema } from './schemas';
+
+/** Part of format 1: a segment's page is derived from its index. */
+export const SEGMENTS_PER_PAGE = 100;
+
+function getPageNumber(segmentIndex: number): number {
+  return Math.floor(segmentIndex / SEGMENTS_PER_PAGE);
+}
+
+/** Final segments, stored in pages so that the cost of a write does not grow with the meeting. */
+export class SegmentRepository {
+  constructor(private readonly records: RecordStore) {}
+
+  /** Maps each meeting of the account to its page numbers, in ascending order. */
+  async listPagesByMeeting(uid: string): Promise<Map<string, number[]>> {
+    return groupPagesByMeeting(await this.records.listKeys(getAccountPrefix(uid)));
+  }
+
+  /** An unreadable page is reported and reads as empty. */
+  async loadPage(uid: string, meetingId: string, pageNumber: number): Promise<Segment[]> {
+    const key = getSegmentPageKey(uid, meetingId, pageNumber);
+    return (await this.records.read(key, segmentPageSchema)) ?? [];
+  }
+
+  /** Skips unreadable pages. Rejects if the meeting has pages and none of them is readable. */
+  async loadSegments(uid: string, meetingId: string): Promise<Segment[]> {
+    const pageNumbers = await this.listPages(uid, meetingId);
+    const keys = pageNumbers.map((pageNumber) => getSegmentPageKey(uid, meetingId, pageNumber));
+    const pages = await this.records.readMany(keys, segmentPageSchema);
+    const segments = pages.flatMap((page) => (page.kind === 'valid' ? page.data : []));
+    if (segments.length === 0 && pages.some((page) => page.kind !== 'missing')) {
+      throw new AppError('storage_failed', `No segment page of meeting ${meetingId} is readable`);
+    }
+    return segments;
+  }
+
+  async loadLastSegment(uid: string, meetingId: string): Promise<Segment | null> {
+    for (const pageNumber of (await this.listPages(uid, meetingId)).reverse()) {
+      const segment = (await this.loadPage(uid, meetingId, pageNumber)).at(-1);
+      if (segment) return segment;
+    }
+    return null;
+  }
+
+  /** Resolves to false, and changes nothing, if the index is taken or the meeting is deleted. */
+  async addSegment(uid: string, segment: Segment): Promise<boolean> {
+    const key = getSegmentPageKey(uid, segment.meetingId, getPageNumber(segment.index));
+    const savedPage = await this.records.update(key, segmentPageSchema, (page) =>
+      page?.some(({ index }) => index === segment.index)
+        ? null
+        : [...(page ?? []), segment].sort((a, b) => a.index - b.index),
+    );
+    return savedPage !== null;
+  }
+
+  /** Applies `updateSegment` to the stored segments with `indexes`, and resolves to the results. */
+  async updateSegments(
+    uid: string,
+    meetingId: string,
+    indexes: readonly number[],
+    updateSegment: (segment: Segment) => Segment,
+  ): Promise<Segment[]> {
+    const isTarget = (segment: Segment): boolean => indexes.includes(segment.index);
+    const updatedSegments: Segment[] = [];
+    for (const pageNumber of new Set(indexes.map(getPageNumber))) {
+      const savedPage = await this.records.update(
+        getSegmentPageKey(uid, meetingId, pageNumber),
+        segmentPageSchema,
+        (page) =>
+          page && page.map((segment) => (isTarget(segment) ? updateSegment(segment) : segment)),
+      );
+      updatedSegments.push(...(savedPage ?? []).filter(isTarget));
+    }
+    return updatedSegments;
+  }
+
+  private async listPages(uid: string, meetingId: string): Promise<number[]> {
+    const keys = await this.records.listKeys(getMeetingPrefix(uid, meetingId));
+    return groupPagesByMeeting(keys).get(meetingId) ?? [];
+  }
+}

@@ -1,0 +1,118 @@
+import { AppError, getErrorCode, throwIfCancelled } from '../../services/api/errors';
+import { toApiGlossary } from '../../services/api/glossary';
+import { type Lang, LANGS } from '../../types/language';
+import type { Summary } from '../../types/summary';
+import { selectIsOnline } from '../app/selectors';
+import { ignoreReportedError } from '../ignoreReportedError';
+import { updateMeeting } from '../meetings/persistence';
+import { selectMeetingById } from '../meetings/selectors';
+import { selectGlossary } from '../profile/selectors';
+import { readSummaryRecord, updateSummaryRecord } from '../transcripts/persistence';
+import type { AppThunk } from '../types';
+import { runAttempts } from './attempts';
+import { generateSummary } from './generation';
+import { selectSummaryProgress } from './selectors';
+import { translationRequestChanged } from './slice';
+import { getOriginalSummary, toSummaryContent, toTranslatedSummary } from './summaryContent';
+
+function restartGeneration(meetingId: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(updateMeeting(meetingId, { status: 'summarizing' }));
+    await dispatch(generateSummary(meetingId));
+  };
+}
+
+/** One attempt at translating `original` and adding the result to the meeting's record. */
+function translateSummary(
+  original: Summary,
+  lang: Lang,
+  signal: AbortSignal,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    const glossary = toApiGlossary(selectGlossary(getState()));
+    const response = await api.translateSummary(
+      { summaryLang: lang, summary: toSummaryContent(original), glossary },
+      signal,
+    );
+    const summary = toTranslatedSummary(response, original, lang);
+    throwIfCancelled(signal);
+    await dispatch(
+      updateSummaryRecord(original.meetingId, (record) =>
+        // The original can be regenerated while the request runs.
+        record?.byLang[original.lang]?.generatedAt === original.generatedAt
+          ? { ...record, byLang: { ...record.byLang, [lang]: summary } }
+          : null,
+      ),
+    );
+  };
+}
+
+/** Translates the summary into `lang`, unless it exists. A failure appears in the summary view. */
+export function requestSummaryInLang(input: {
+  meetingId: string;
+  lang: Lang;
+}): AppThunk<Promise<void>> {
+  const { meetingId, lang } = input;
+  return (dispatch, _getState, { tasks }) =>
+    tasks.runTask(meetingId, `summary/${lang}`, async (signal) => {
+      dispatch(translationRequestChanged({ meetingId, lang, request: { kind: 'pending' } }));
+      try {
+        const record = await dispatch(readSummaryRecord(meetingId));
+        const original = record && !record.byLang[lang] ? getOriginalSummary(record) : undefined;
+        if (original) {
+          await dispatch(
+            runAttempts(() => dispatch(translateSummary(original, lang, signal)), signal),
+          );
+        }
+        dispatch(translationRequestChanged({ meetingId, lang, request: undefined }));
+      } catch (error) {
+        if (signal.aborted) return;
+        const request = { kind: 'failed', code: getErrorCode(error) } as const;
+        dispatch(translationRequestChanged({ meetingId, lang, request }));
+      }
+    });
+}
+
+/** Repeats whatever failed: the summary, or its translations. A failure appears in the view. */
+export function retrySummary(meetingId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const status = selectMeetingById(getState(), meetingId)?.status;
+    const isRecordLost = status === 'summarized' && !(await dispatch(readSummaryRecord(meetingId)));
+    if (status === 'summaryFailed' || isRecordLost) {
+      return dispatch(restartGeneration(meetingId)).catch(ignoreReportedError);
+    }
+    const translations = selectSummaryProgress(getState(), meetingId)?.translations;
+    const failedLangs = LANGS.filter((lang) => translations?.[lang]?.kind === 'failed');
+    await Promise.all(
+      failedLangs.map((lang) => dispatch(requestSummaryInLang({ meetingId, lang }))),
+    );
+  };
+}
+
+/** Replaces the summary, in every language. If it rejects, the old summary is shown again. */
+export function regenerateSummary(meetingId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectMeetingById(getState(), meetingId)?.status !== 'summarized') return;
+    // Waiting for a connection would hide a readable summary for as long as the outage lasts.
+    if (!selectIsOnline(getState())) throw new AppError('no_connection', 'The phone is offline');
+    await dispatch(
+      updateSummaryRecord(meetingId, (record) => record && { ...record, isOutdated: true }),
+    );
+    await dispatch(restartGeneration(meetingId));
+  };
+}
+
+export function toggleActionItem(input: {
+  meetingId: string;
+  actionId: string;
+}): AppThunk<Promise<void>> {
+  const { meetingId, actionId } = input;
+  return updateSummaryRecord(meetingId, (record) => {
+    if (!record) return null;
+    const ids = record.completedActionIds ?? [];
+    const completedActionIds = ids.includes(actionId)
+      ? ids.filter((id) => id !== actionId)
+      : [...ids, actionId];
+    return { ...record, completedActionIds };
+  });
+}
