@@ -5,13 +5,9 @@ export const live = {
   resume: 'Resume',
   end: 'End',
   swap: 'Swap languages',
-  sourceTitle: 'Translate from',
-  targetTitle: 'Translate to',
-  sourceButton: 'From {{language}}',
-  targetButton: 'To {{language}}',
+  sourceLang: { title: 'Translate from', button: 'From {{language}}' },
+  targetLang: { title: 'Translate to', button: 'To {{language}}' },
   jumpToLatest: 'Jump to latest',
-  openSettings: 'Open settings',
-  dismiss: 'Dismiss',
   status: {
     connecting: 'Connecting',
     connected: 'Connected',
@@ -42,6 +38,7 @@ export const live = {
     bufferNearlyFull: 'The 5-minute buffer is almost full. Pause, or the oldest audio will be lost',
     audioDropped: 'The buffer was full, so the oldest {{duration}} of audio was lost',
     nearMaxDuration: 'This meeting ends automatically at 3 hours',
+    sessionExpired: 'Your sign-in has expired. Pause to sign in again; the audio is being buffered',
     microphoneDenied: 'Tolka needs the microphone to resume',
   },
   paused: {
@@ -69,8 +66,6 @@ export const live = {
   faceToFace: {
     open: 'Face-to-face view',
     close: 'Close face-to-face view',
-    flip: 'Switch sides',
     empty: 'Start speaking. The conversation appears here in English.',
-    notTranslated: 'Not translated yet',
   },
 } as const;

@@ -8,13 +8,9 @@ export const live: Translation<typeof en> = {
   resume: 'Tiếp tục',
   end: 'Kết thúc',
   swap: 'Đổi chiều ngôn ngữ',
-  sourceTitle: 'Dịch từ',
-  targetTitle: 'Dịch sang',
-  sourceButton: 'Từ {{language}}',
-  targetButton: 'Sang {{language}}',
+  sourceLang: { title: 'Dịch từ', button: 'Từ {{language}}' },
+  targetLang: { title: 'Dịch sang', button: 'Sang {{language}}' },
   jumpToLatest: 'Đến câu mới nhất',
-  openSettings: 'Mở cài đặt',
-  dismiss: 'Đã hiểu',
   status: {
     connecting: 'Đang kết nối',
     connected: 'Đã kết nối',
@@ -45,6 +41,8 @@ export const live: Translation<typeof en> = {
     bufferNearlyFull: 'Bộ nhớ tạm 5 phút sắp đầy. Hãy tạm dừng, nếu không phần cũ nhất sẽ mất',
     audioDropped: 'Bộ nhớ tạm đã đầy nên {{duration}} âm thanh cũ nhất đã mất',
     nearMaxDuration: 'Cuộc họp sẽ tự kết thúc khi đủ 3 giờ',
+    sessionExpired:
+      'Phiên đăng nhập đã hết hạn. Hãy tạm dừng để đăng nhập lại; âm thanh đang được lưu tạm',
     microphoneDenied: 'Tolka cần quyền dùng micrô để tiếp tục',
   },
   paused: {
@@ -72,8 +70,6 @@ export const live: Translation<typeof en> = {
   faceToFace: {
     open: 'Chế độ đối diện',
     close: 'Đóng chế độ đối diện',
-    flip: 'Đổi bên',
     empty: 'Hãy bắt đầu nói. Cuộc trò chuyện sẽ hiện tại đây bằng tiếng Việt.',
-    notTranslated: 'Chưa được dịch',
   },
 };

@@ -8,13 +8,9 @@ export const live: Translation<typeof en> = {
   resume: '继续',
   end: '结束',
   swap: '互换语言',
-  sourceTitle: '源语言',
-  targetTitle: '目标语言',
-  sourceButton: '源语言：{{language}}',
-  targetButton: '目标语言：{{language}}',
+  sourceLang: { title: '源语言', button: '源语言：{{language}}' },
+  targetLang: { title: '目标语言', button: '目标语言：{{language}}' },
   jumpToLatest: '回到最新',
-  openSettings: '打开设置',
-  dismiss: '知道了',
   status: {
     connecting: '连接中',
     connected: '已连接',
@@ -45,6 +41,7 @@ export const live: Translation<typeof en> = {
     bufferNearlyFull: '5 分钟的缓存即将存满。请暂停，否则最早的音频会丢失',
     audioDropped: '缓存已满，最早的 {{duration}} 音频已丢失',
     nearMaxDuration: '会议将在满 3 小时时自动结束',
+    sessionExpired: '登录已过期。请暂停后重新登录，音频已在缓存',
     microphoneDenied: '需要麦克风权限才能继续',
   },
   paused: {
@@ -71,8 +68,6 @@ export const live: Translation<typeof en> = {
   faceToFace: {
     open: '面对面模式',
     close: '退出面对面模式',
-    flip: '互换两侧',
     empty: '请开始发言，对话会以中文显示在这里。',
-    notTranslated: '尚未翻译',
   },
 };

@@ -1,0 +1,140 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useOpenTranscript } from '../../hooks/useOpenTranscript';
+import { useSummaryLang } from '../../hooks/useSummaryLang';
+import { useTranscriptNavigation } from '../../hooks/useTranscriptNavigation';
+import type { RootStackParamList } from '../../navigation/types';
+import { selectTranscriptStatus } from '../../store/transcripts/selectors';
+import type { Theme } from '../../styles/theme';
+import { useStyles } from '../../styles/useTheme';
+import type { Meeting } from '../../types/meeting';
+import { Screen } from '../common/Screen';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { StatusView } from '../common/StatusView';
+import { SummaryTab } from '../summary/SummaryTab';
+import { DetailHeader } from './DetailHeader';
+import { ExportBar } from './ExportBar';
+import { MeetingMenu } from './MeetingMenu';
+import { SearchHeader } from './SearchHeader';
+import { TabPanel } from './TabPanel';
+import { TranscriptTab } from './TranscriptTab';
+
+type DetailParams = RootStackParamList['MeetingDetail'];
+type Tab = NonNullable<DetailParams['initialTab']>;
+
+interface DetailViewProps {
+  meeting: Meeting;
+  params: DetailParams;
+  onBack: () => void;
+  onReturnToMeeting: () => void;
+}
+
+/** Without a tab or a line to open at, a meeting opens at its summary if it has or is due one. */
+function getInitialTab(meeting: Meeting, { initialTab, segmentIndex }: DetailParams): Tab {
+  if (initialTab) return initialTab;
+  return segmentIndex !== undefined || meeting.endedAt === null ? 'transcript' : 'summary';
+}
+
+export function DetailView({
+  meeting,
+  params,
+  onBack,
+  onReturnToMeeting,
+}: DetailViewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const [tab, setTab] = useState(() => getInitialTab(meeting, params));
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const status = useAppSelector((state) => selectTranscriptStatus(state, meeting.id));
+  const navigation = useTranscriptNavigation(meeting.id, params);
+  const langChoice = useSummaryLang(meeting.id, params.query);
+  const { searchText, setSearchText } = navigation;
+  useOpenTranscript(meeting.id);
+
+  function openSearch(): void {
+    setSearchText('');
+    setTab('transcript');
+  }
+
+  function showSegment(segmentIndex: number): void {
+    navigation.showSegment(segmentIndex);
+    setTab('transcript');
+  }
+
+  return (
+    <Screen>
+      {searchText === null ? (
+        <DetailHeader
+          meeting={meeting}
+          onBack={onBack}
+          onOpenSearch={openSearch}
+          onOpenMenu={() => setIsMenuOpen(true)}
+        />
+      ) : (
+        <SearchHeader
+          searchText={searchText}
+          onChangeSearchText={setSearchText}
+          onClose={() => setSearchText(null)}
+        />
+      )}
+      <SegmentedControl
+        optionRole="tab"
+        accessibilityLabel={t('detail.tabs')}
+        options={[
+          { value: 'transcript', label: t('detail.transcriptTab') },
+          { value: 'summary', label: t('detail.summaryTab') },
+        ]}
+        value={tab}
+        onChange={setTab}
+        style={styles.tabs}
+      />
+      <View style={styles.panels}>
+        {status === 'loading' && <StatusView title={t('detail.transcript.loading')} />}
+        {status === 'failed' && (
+          <StatusView
+            icon="alert-circle-outline"
+            tone="error"
+            title={t('detail.transcript.failedTitle')}
+            message={t('detail.transcript.failedMessage')}
+          />
+        )}
+        {status === 'loaded' && (
+          <>
+            <TabPanel isActive={tab === 'transcript'}>
+              <TranscriptTab
+                meeting={meeting}
+                navigation={navigation}
+                onShowSummary={() => setTab('summary')}
+              />
+            </TabPanel>
+            <TabPanel isActive={tab === 'summary'}>
+              <SummaryTab
+                meeting={meeting}
+                langChoice={langChoice}
+                query={navigation.query}
+                onShowSegment={showSegment}
+                onReturnToMeeting={onReturnToMeeting}
+              />
+            </TabPanel>
+          </>
+        )}
+      </View>
+      <ExportBar meetingId={meeting.id} summaryLang={langChoice.lang} />
+      <MeetingMenu
+        meeting={meeting}
+        summaryLang={langChoice.lang}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    tabs: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
+    panels: { flex: 1 },
+  });

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { exportMeeting } from '../../store/export/thunks';
+import type { Lang } from '../../types/language';
+import { useCommand } from '../../hooks/useCommand';
+import { Button } from '../common/Button';
+import { InlineMessage } from '../common/InlineMessage';
+import { BottomBar } from '../transcript/BottomBar';
+
+interface ExportBarProps {
+  meetingId: string;
+  summaryLang: Lang;
+}
+
+export function ExportBar({ meetingId, summaryLang }: ExportBarProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { run, isRunning, errorMessage } = useCommand();
+
+  return (
+    <BottomBar>
+      {errorMessage && <InlineMessage message={errorMessage} />}
+      <Button
+        icon="share-outline"
+        label={t('detail.exportMarkdown')}
+        maxFontScale={1.4}
+        isLoading={isRunning}
+        onPress={() => run(() => dispatch(exportMeeting({ meetingId, summaryLang })))}
+      />
+    </BottomBar>
+  );
+}

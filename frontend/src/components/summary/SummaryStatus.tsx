@@ -1,0 +1,123 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useInterfaceLang } from '../../hooks/useInterfaceLang';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import type { AppErrorCode } from '../../services/api/errors';
+import { selectUploadState } from '../../store/live/selectors';
+import type { SummaryView } from '../../store/summaries/selectors';
+import { requestSummaryInLang, retrySummary } from '../../store/summaries/thunks';
+import { LANGUAGE_NAMES, type Lang } from '../../types/language';
+import type { Meeting } from '../../types/meeting';
+import { formatDuration } from '../../utils/format';
+import { StatusView } from '../common/StatusView';
+
+type Status = ComponentProps<typeof StatusView>;
+
+interface SummaryStatusProps {
+  meeting: Meeting;
+  lang: Lang;
+  view: Exclude<SummaryView, { kind: 'ready' }>;
+  onReturnToMeeting: () => void;
+}
+
+/** Failures that the user can act on. All others read as the service not answering. */
+const EXPLAINED_FAILURES: AppErrorCode[] = ['summary_limit', 'translate_limit', 'storage_failed'];
+
+/** A short backlog is the last sentence of an ordinary meeting, and not worth a state of its own. */
+const MIN_SHOWN_BACKLOG_SEC = 10;
+
+/** Why there is no summary on screen, and what happens next. */
+export function SummaryStatus({
+  meeting,
+  lang,
+  view,
+  onReturnToMeeting,
+}: SummaryStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const interfaceLang = useInterfaceLang();
+  const dispatch = useAppDispatch();
+  const upload = useAppSelector((state) => selectUploadState(state, meeting.id));
+  const meetingId = meeting.id;
+
+  function requestSummary(): void {
+    if (meeting.status === 'summaryFailed') void dispatch(retrySummary(meetingId));
+    else void dispatch(requestSummaryInLang({ meetingId, lang }));
+  }
+
+  function getUploadStatus(): Status | null {
+    if (!upload) return null;
+    const duration = formatDuration(Math.max(1, upload.backlogSec), interfaceLang);
+    if (['reconnecting', 'serviceUnavailable', 'limitReached'].includes(upload.connection.kind)) {
+      return {
+        icon: 'time-outline',
+        tone: 'warning',
+        title: t('detail.summary.uploadBlockedTitle'),
+        message: t('detail.summary.uploadBlockedMessage', { duration }),
+      };
+    }
+    if (upload.backlogSec < MIN_SHOWN_BACKLOG_SEC) return null;
+    return {
+      title: t('detail.summary.uploadingTitle'),
+      message: t('detail.summary.uploadingMessage', { duration }),
+    };
+  }
+
+  function getStatus(): Status {
+    if (meeting.endedAt === null) {
+      return {
+        icon: 'mic',
+        title: t('detail.summary.unfinishedTitle'),
+        message: t('detail.summary.unfinishedMessage'),
+        action: { label: t('detail.summary.returnToMeeting'), onPress: onReturnToMeeting },
+      };
+    }
+    switch (view.kind) {
+      case 'generating':
+        return (
+          getUploadStatus() ?? {
+            title: t('detail.summary.generatingTitle'),
+            message: t('detail.summary.generatingMessage'),
+          }
+        );
+      case 'waitingForConnection':
+        return {
+          icon: 'cloud-offline-outline',
+          tone: 'warning',
+          title: t('detail.summary.waitingTitle'),
+          message: t('detail.summary.waitingMessage'),
+        };
+      case 'failed': {
+        const reason = EXPLAINED_FAILURES.includes(view.code)
+          ? getErrorMessage(view.code)
+          : t('detail.summary.failedMessage');
+        return {
+          icon: 'cloud-offline-outline',
+          tone: 'error',
+          title: t('detail.summary.failedTitle'),
+          message: `${reason}\n${t('detail.summary.transcriptIsSafe')}`,
+          action: { label: t('common.retry'), icon: 'refresh', onPress: requestSummary },
+        };
+      }
+      case 'nothingToSummarise':
+        return {
+          icon: 'chatbubble-ellipses-outline',
+          title: t('detail.summary.nothingTitle'),
+          message: t('detail.summary.nothingMessage'),
+        };
+      case 'notRequested':
+        return {
+          icon: 'language-outline',
+          title: t('detail.summary.notRequestedTitle', { language: LANGUAGE_NAMES[lang] }),
+          message: t('detail.summary.notRequestedMessage'),
+          action: { label: t('detail.summary.translate'), onPress: requestSummary },
+        };
+    }
+  }
+
+  const status = getStatus();
+  useAnnouncement(status.title);
+  return <StatusView {...status} />;
+}
