@@ -18,7 +18,7 @@ export function createBilling(productId: string): BillingService {
   async function getStatus(): Promise<PlanStatus> {
     const { isActive, expiresAtMs } = await storeBillingModule.getEntitlement(productId);
     // In a billing grace period the entitlement is active although its expiry date has passed.
-    const hasFutureExpiry = typeof expiresAtMs === 'number' && expiresAtMs > Date.now();
+    const hasFutureExpiry = expiresAtMs !== undefined && expiresAtMs > Date.now();
     return { isActive, expiresAt: hasFutureExpiry ? new Date(expiresAtMs).toISOString() : null };
   }
 

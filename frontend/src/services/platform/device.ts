@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, Linking, Vibration } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Vibration } from 'react-native';
 
 import type { Device, HapticKind } from '../../types/services';
 
@@ -25,6 +25,9 @@ export function createDevice(): Device {
     createUuid: randomUUID,
     playHaptic: (kind) => ignoreRejection(HAPTICS[kind]()),
     vibrate: () => Vibration.vibrate(VIBRATION_PATTERN_MS),
+    announce: (text) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+    focusScreenReader: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     keepScreenAwake() {
       const tag = randomUUID();
       ignoreRejection(activateKeepAwakeAsync(tag));

@@ -31,6 +31,7 @@ export function createMicrophone(): Microphone {
   async function openStream(onAudio: (audio: CapturedAudio) => void): Promise<void> {
     closeStream();
     await restartDelay;
+    // eslint-disable-next-line import/namespace -- The rule cannot see a native module's members.
     activeStream = new AudioModule.AudioStream(STREAM_OPTIONS);
     activeStream.addListener('audioStreamBuffer', ({ data, sampleRate }) =>
       onAudio({ samples: new Int16Array(data), sampleRate }),

@@ -1,11 +1,39 @@
-import { recordingSessionModule } from '../../../modules/recording-session';
-import type { RecordingSession } from '../../types/services';
+import { AppRegistry, PermissionsAndroid, Platform } from 'react-native';
+
+import { RECORDING_TASK_NAME, recordingSessionModule } from '../../../modules/recording-session';
+import type { RecordingNotification, RecordingSession } from '../../types/services';
+
+const NOTIFICATION_PERMISSION_API_LEVEL = 33;
+
+/** A refusal only hides the notification; the foreground service runs without it. */
+async function requestNotificationPermission(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL) {
+    await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+  }
+}
+
+/** Android runs JavaScript timers while this task is pending. The native service finishes it. */
+export function registerRecordingTask(): void {
+  AppRegistry.registerHeadlessTask(RECORDING_TASK_NAME, () => () => new Promise(() => {}));
+}
 
 export function createRecordingSession(): RecordingSession {
+  let currentNotification: RecordingNotification | null = null;
+
   return {
-    startSession: ({ channelName, title, body }) =>
-      recordingSessionModule.start(channelName, title, body),
-    stopSession: () => recordingSessionModule.stop(),
+    async startSession(notification) {
+      const isNewSession = currentNotification === null;
+      currentNotification = notification;
+      if (isNewSession) await requestNotificationPermission();
+      // The session may have been stopped or updated while the permission prompt was open.
+      if (currentNotification === null) return;
+      const { channelName, title, body } = currentNotification;
+      await recordingSessionModule.start(channelName, title, body);
+    },
+    async stopSession() {
+      currentNotification = null;
+      await recordingSessionModule.stop();
+    },
     subscribe(listener) {
       const subscription = recordingSessionModule.addListener('onRecordingEvent', ({ type }) =>
         listener(type),

@@ -19,7 +19,8 @@ export function createSharing(): Sharing {
     async shareMarkdownFile({ uid, meetingId, fileName, content }) {
       const directory = getExportDirectory(uid, meetingId);
       directory.create({ intermediates: true, idempotent: true });
-      const file = new File(directory, fileName);
+      // `new File(directory, fileName)` leaves [ and ] unencoded, which Android's URI parser rejects.
+      const file = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
       await file.write(content);
       await shareAsync(file.uri, { mimeType: 'text/markdown' });
     },

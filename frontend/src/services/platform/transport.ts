@@ -15,7 +15,7 @@ export function createBearerWebSocket(url: string, accessToken: string): WebSock
 }
 
 export function createTransport(serverUrl: string, createWebSocket: CreateWebSocket): Transport {
-  const baseUrl = serverUrl.replace(/\/+$/, '');
+  const baseUrl = new URL(serverUrl).href.replace(/\/+$/, '');
   const liveUrl = `${baseUrl.replace(/^http/, 'ws')}/live`;
 
   return {
