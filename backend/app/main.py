@@ -8,7 +8,7 @@ from fastapi import FastAPI
 from app.core.config import Settings
 from app.core.error_handling import add_error_handling
 from app.core.errors import declare_errors
-from app.core.logging import suppress_frame_logging
+from app.core.logging import suppress_message_logging
 from app.core.openapi import get_operation_id
 from app.dependencies import open_services
 from app.routers import account, auth, health, limits, summary, translate
@@ -46,7 +46,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         telemetry={"logs": False},
     )
     add_error_handling(app)
-    suppress_frame_logging()
+    suppress_message_logging()
 
     app.include_router(auth.router, max_body_size=MAX_AUTH_BODY_SIZE)
     app.include_router(account.router)

@@ -8,6 +8,7 @@ from asyncio.subprocess import Process
 from contextlib import AsyncExitStack
 
 import uvicorn
+from pydantic import ValidationError
 
 from app.core.config import Settings
 from app.core.uvicorn_options import UVICORN_OPTIONS
@@ -55,17 +56,22 @@ def print_start_message(arguments: argparse.Namespace, environment: DevEnvironme
         )
 
 
-async def stop_server_on_exit(server: uvicorn.Server, child: Process, name: str) -> None:
+async def watch_child(
+    server: uvicorn.Server, child: Process, name: str, failures: list[str]
+) -> None:
+    """Stop `server` and add to `failures` if `child` exits before it."""
     exit_code = await child.wait()
     if not server.should_exit:
-        print(f"Stopping, because {name} exited with code {exit_code}", file=sys.stderr)
+        failures.append(f"Stopped, because {name} exited with code {exit_code}")
         server.should_exit = True
 
 
 async def run_services(
     arguments: argparse.Namespace, environment: DevEnvironment, settings: Settings
-) -> None:
+) -> list[str]:
+    """Run until a signal arrives or a child exits, and return the failures."""
     await seed_demo_account(settings.database_url)
+    failures: list[str] = []
     async with AsyncExitStack() as stack:
         app = await stack.enter_async_context(open_dev_app(settings, environment))
         config = uvicorn.Config(app, arguments.host, arguments.port, **UVICORN_OPTIONS)
@@ -78,27 +84,29 @@ async def run_services(
         watchers = []
         for command in list_child_commands(arguments, environment):
             child = await stack.enter_async_context(run_module(*command))
-            watchers.append(asyncio.create_task(stop_server_on_exit(server, child, command[0])))
+            watchers.append(asyncio.create_task(watch_child(server, child, command[0], failures)))
 
         print_start_message(arguments, environment)
         await server.serve()
         for watcher in watchers:
             watcher.cancel()
+    return failures
 
 
 def main() -> None:
     arguments = parse_arguments()
     environment = apply_dev_defaults(arguments.processor_port)
-    settings = Settings()
     try:
+        settings = Settings()
         check_port(arguments.host, arguments.port, "--port")
         if environment.uses_fake_processors and not arguments.api_only:
             check_port(LOOPBACK_HOST, arguments.processor_port, "--processor-port")
         check_redis(settings.redis_url, "REDIS_URL")
         prepare_database(settings.database_url, "DATABASE_URL")
-    except PrerequisiteError as error:
+    except (PrerequisiteError, ValidationError) as error:
         sys.exit(str(error))
-    asyncio.run(run_services(arguments, environment, settings))
+    if failures := asyncio.run(run_services(arguments, environment, settings)):
+        sys.exit(failures[0])
 
 
 if __name__ == "__main__":

@@ -3,9 +3,10 @@
 import logging
 
 
-def suppress_frame_logging() -> None:
-    """The websockets package logs the text of each frame to Uvicorn's logger at DEBUG."""
-    logging.getLogger("uvicorn.error").addFilter(is_above_debug)
+def suppress_message_logging() -> None:
+    """Uvicorn logs the text of socket frames at DEBUG, and close reasons at TRACE."""
+    for logger_name in ("uvicorn.error", "uvicorn.asgi"):
+        logging.getLogger(logger_name).addFilter(is_above_debug)
 
 
 def is_above_debug(record: logging.LogRecord) -> bool:

@@ -34,7 +34,7 @@ class Limiter:
         self._slots = ConnectionSlots(redis, settings.concurrent_meetings)
         self._windows = FixedWindowRateLimiter(
             RedisStorage(
-                f"async+{settings.redis_url}",
+                "async+redis://",  # The address comes from connection_pool.
                 implementation="redispy",
                 connection_pool=redis.connection_pool,  # type: ignore[arg-type]
             )

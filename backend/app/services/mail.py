@@ -1,7 +1,10 @@
 """Sends plain-text account mail over SMTP."""
 
 import logging
+from pathlib import Path
+from typing import Literal
 
+import aiofiles
 from aiosmtplib import SMTPException
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
@@ -9,13 +12,24 @@ from pydantic import NameEmail
 
 from app.core.config import Settings
 from app.core.errors import ApiError
+from app.schemas.base import Lang
 from app.schemas.errors import ErrorCode
-from app.services.mail_templates import MailTemplate
 
+TEMPLATE_DIRECTORY = Path(__file__).parents[1] / "mail_templates"
 # Below the app's 15 s request timeout.
 SMTP_TIMEOUT_SECONDS = 10
 
 logger = logging.getLogger(__name__)
+
+
+TemplateName = Literal["reset_code", "platform_account"]
+
+
+async def read_template(name: TemplateName, lang: Lang) -> tuple[str, str]:
+    """Return the subject and the body, which a blank line separates in the file."""
+    async with aiofiles.open(TEMPLATE_DIRECTORY / f"{name}.{lang}.txt", encoding="utf-8") as file:
+        subject, _, body = (await file.read()).partition("\n\n")
+    return subject, body
 
 
 class Mailer:
@@ -35,11 +49,14 @@ class Mailer:
             )
         )
 
-    async def send_mail(self, email: str, template: MailTemplate, **values: str | int) -> None:
+    async def send_mail(
+        self, email: str, template_name: TemplateName, lang: Lang, **values: str | int
+    ) -> None:
+        subject, body = await read_template(template_name, lang)
         message = MessageSchema(
             recipients=[NameEmail("", email)],
-            subject=template.subject,
-            body=template.body.format(**values),
+            subject=subject,
+            body=body.format(**values),
             subtype=MessageType.plain,
         )
         try:

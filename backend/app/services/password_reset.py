@@ -6,7 +6,6 @@ from app.schemas.base import Lang
 from app.schemas.errors import ErrorCode
 from app.services.accounts import AccountService
 from app.services.mail import Mailer
-from app.services.mail_templates import PLATFORM_ACCOUNT_TEMPLATES, RESET_CODE_TEMPLATES
 from app.services.reset_codes import RESET_CODE_LIFETIME_MINUTES, ResetCodeStore
 
 
@@ -23,11 +22,11 @@ class PasswordResetService:
             return
         if account.provider_subject is not None:
             provider = account.provider_subject.partition(":")[0].capitalize()
-            await self._mailer.send_mail(email, PLATFORM_ACCOUNT_TEMPLATES[lang], provider=provider)
+            await self._mailer.send_mail(email, "platform_account", lang, provider=provider)
             return
         code = await self._codes.issue_code(account.uid)
         await self._mailer.send_mail(
-            email, RESET_CODE_TEMPLATES[lang], code=code, minutes=RESET_CODE_LIFETIME_MINUTES
+            email, "reset_code", lang, code=code, minutes=RESET_CODE_LIFETIME_MINUTES
         )
 
     async def reset_password(self, email: str, code: str, password: str) -> Account:

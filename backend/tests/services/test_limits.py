@@ -86,6 +86,14 @@ async def test_every_key_expires(limiter, account, redis):
     assert min(ttls) > 0
 
 
+async def test_redis_url_needs_no_port(settings, redis, account):
+    settings.redis_url = "redis://localhost/1"
+
+    await Limiter(settings, redis).consume_summary(account)
+
+    assert await redis.dbsize() == 1
+
+
 async def test_meeting_continues_uncounted_without_redis(settings, account, closed_port, caplog):
     async with Redis(host="127.0.0.1", port=closed_port, retry=None) as redis:
         limiter = Limiter(settings, redis)
