@@ -28,7 +28,11 @@ export function createTransport(serverUrl: string, createWebSocket: CreateWebSoc
       webSocket.onclose = (event) => listener.onClose(event.code, event.reason);
       return {
         send: (data) => webSocket.send(data),
-        close: () => webSocket.close(),
+        close() {
+          // On Android, React Native ignores `close()` during the handshake and opens the socket.
+          webSocket.onopen = () => webSocket.close();
+          webSocket.close();
+        },
       };
     },
   };

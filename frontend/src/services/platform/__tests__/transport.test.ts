@@ -47,6 +47,15 @@ test('forwards send and close to the socket', () => {
   expect(webSocket.close).toHaveBeenCalledTimes(1);
 });
 
+test('closes a socket that opens after close was called', () => {
+  const { webSocket, socket } = openSocket();
+  socket.close();
+
+  webSocket.onopen?.({} as Event);
+
+  expect(webSocket.close).toHaveBeenCalledTimes(2);
+});
+
 test('createBearerWebSocket sends the token as a header', () => {
   const constructor = jest.spyOn(globalThis, 'WebSocket').mockReturnValue({} as WebSocket);
 
