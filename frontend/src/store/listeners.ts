@@ -15,6 +15,7 @@ import {
   finalSegmentSaved,
   segmentsUpdated,
   summaryRecordSaved,
+  transcriptLoaded,
 } from './transcripts/slice';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
 
@@ -46,6 +47,7 @@ export function createListeners({ search }: ThunkExtra): Middleware<object, Root
   startListening({
     matcher: isAnyOf(
       finalSegmentSaved,
+      transcriptLoaded,
       faceToFaceToggled,
       profileChanged,
       connectivityChanged,

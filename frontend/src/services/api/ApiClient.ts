@@ -2,7 +2,6 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import { SUMMARY_TIMEOUT_MS } from '../../config/limits';
 import type { Tokens, TokenStore, Transport } from '../../types/services';
-import { getErrorCode } from './errors';
 import type { paths } from './schema.generated';
 import { type FetchResult, type RequestOptions, sendRequest } from './sendRequest';
 import { TokenSession } from './TokenSession';
@@ -20,10 +19,7 @@ import type {
   TranslateRequest,
 } from './types';
 
-interface AuthorizedInit {
-  signal: AbortSignal;
-  headers: { Authorization: string };
-}
+type AuthorizedInit = { signal: AbortSignal; headers: { Authorization: string } };
 
 function toAuthorizedInit(signal: AbortSignal, accessToken: string): AuthorizedInit {
   return { signal, headers: { Authorization: `Bearer ${accessToken}` } };
@@ -72,6 +68,7 @@ export class ApiClient {
     return requestTokens((signal) =>
       this.client.POST('/auth/login', {
         body: { username: email, password },
+        bodySerializer: (form) => new URLSearchParams(form).toString(),
         headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
         signal,
       }),
@@ -134,22 +131,12 @@ export class ApiClient {
     return response.translations;
   }
 
-  /** Sends the request with the access token, and once more if that token has expired. */
-  private async sendAuthorized<Data>(
+  private sendAuthorized<Data>(
     send: (init: AuthorizedInit) => Promise<FetchResult<Data>>,
     options?: RequestOptions,
   ): Promise<Data> {
-    const sendWithToken = (accessToken: string): Promise<Data> =>
-      sendRequest((signal) => send(toAuthorizedInit(signal, accessToken)), options);
-
-    const sentToken = await this.getAccessToken();
-    try {
-      return await sendWithToken(sentToken);
-    } catch (error) {
-      if (getErrorCode(error) !== 'invalid_token') throw error;
-    }
-    const currentToken = await this.getAccessToken();
-    const isAlreadyRefreshed = currentToken !== sentToken;
-    return sendWithToken(isAlreadyRefreshed ? currentToken : await this.refreshAccessToken());
+    return this.session.sendWithToken((accessToken) =>
+      sendRequest((signal) => send(toAuthorizedInit(signal, accessToken)), options),
+    );
   }
 }

@@ -13,6 +13,8 @@ export class TokenSession {
   /** Undefined until the token store has been read. */
   private tokens: Tokens | null | undefined;
   private pendingRefresh: Promise<string> | null = null;
+  /** Changes at each sign-in and sign-out, so that no request continues as another account. */
+  private sessionId = 0;
 
   constructor(private readonly options: TokenSessionOptions) {}
 
@@ -26,14 +28,12 @@ export class TokenSession {
   }
 
   async saveTokens(tokens: Tokens): Promise<void> {
-    this.tokens = tokens;
-    this.pendingRefresh = null;
+    this.replaceSession(tokens);
     await withErrorCode('storage_failed', this.options.tokenStore.saveTokens(tokens));
   }
 
   async clearTokens(): Promise<void> {
-    this.tokens = null;
-    this.pendingRefresh = null;
+    this.replaceSession(null);
     await withErrorCode('storage_failed', this.options.tokenStore.clearTokens());
   }
 
@@ -50,6 +50,33 @@ export class TokenSession {
     return refresh;
   }
 
+  /** Calls `send` with the access token, and once more if the server rejects that token. */
+  async sendWithToken<Data>(send: (accessToken: string) => Promise<Data>): Promise<Data> {
+    const { sessionId } = this;
+    const sentToken = await this.getAccessToken();
+    try {
+      return await send(sentToken);
+    } catch (error) {
+      if (getErrorCode(error) !== 'invalid_token') throw error;
+    }
+    this.requireSession(sessionId);
+    const currentToken = await this.getAccessToken();
+    const isAlreadyRefreshed = currentToken !== sentToken;
+    return send(isAlreadyRefreshed ? currentToken : await this.refreshAccessToken());
+  }
+
+  private replaceSession(tokens: Tokens | null): void {
+    this.tokens = tokens;
+    this.pendingRefresh = null;
+    this.sessionId += 1;
+  }
+
+  private requireSession(sessionId: number): void {
+    if (sessionId !== this.sessionId) {
+      throw new AppError('cancelled', 'The session ended during the request');
+    }
+  }
+
   private async requireTokens(): Promise<Tokens> {
     const tokens = await this.loadTokens();
     if (!tokens) throw new AppError('invalid_token', 'No account is signed in');
@@ -57,20 +84,18 @@ export class TokenSession {
   }
 
   private async exchangeRefreshToken(): Promise<string> {
-    const previous = await this.requireTokens();
+    const { sessionId } = this;
+    const { refreshToken } = await this.requireTokens();
     let refreshed: Tokens;
     try {
-      refreshed = await this.options.requestRefresh(previous.refreshToken);
+      refreshed = await this.options.requestRefresh(refreshToken);
     } catch (error) {
-      if (getErrorCode(error) === 'invalid_token' && this.tokens === previous) {
-        this.options.onExpired();
-      }
+      this.requireSession(sessionId);
+      if (getErrorCode(error) === 'invalid_token') this.options.onExpired();
       throw error;
     }
 
-    if (this.tokens !== previous) {
-      throw new AppError('cancelled', 'The session ended during the token refresh');
-    }
+    this.requireSession(sessionId);
     this.tokens = refreshed;
     // The stored refresh token stays valid, so a failed write must not fail the request.
     await this.options.tokenStore.saveTokens(refreshed).catch(() => undefined);

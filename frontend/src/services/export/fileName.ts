@@ -6,8 +6,8 @@ import { toSingleLine } from '../../utils/text';
 const MAX_FILE_NAME_BYTES = 255;
 const FALLBACK_TITLE = 'Meeting';
 
-// Reserved on a file system that the file may be sent to, or in a file URI.
-const RESERVED_CHARACTERS = /[/\\*?"<>|[\]^]/g;
+// Reserved on a file system that the file may be sent to.
+const RESERVED_CHARACTERS = /[/\\*?"<>|]/g;
 // Bidirectional controls can disguise the extension; a lone surrogate has no UTF-8 encoding.
 const UNSAFE_CHARACTERS = /[\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
 // A code point with its combining marks, emoji modifiers and joined emoji, or a flag.

@@ -30,6 +30,15 @@ export function foldText(text: string): string {
     .replace(EQUIVALENT_PATTERN, (character) => EQUIVALENTS[character] ?? character);
 }
 
+// On Android each `normalize` and `toLowerCase` call crosses into Java, which is slow per character.
+const foldedCharacters = new Map<string, string>();
+
+function foldCharacter(character: string): string {
+  const folded = foldedCharacters.get(character) ?? foldText(character);
+  foldedCharacters.set(character, folded);
+  return folded;
+}
+
 /** The result contains no whitespace other than single spaces. */
 export function foldQuery(query: string): string {
   return toSingleLine(foldText(query));
@@ -64,7 +73,7 @@ export function findMatchRanges(text: string, query: string): MatchRange[] {
   let foldedText = '';
   let offset = 0;
   for (const character of toSpaces(text)) {
-    const foldedCharacter = foldText(character);
+    const foldedCharacter = foldCharacter(character);
     const range = { start: offset, end: offset + character.length };
     const previousRange = sourceRanges.at(-1);
     // A combining mark belongs to the preceding character.

@@ -39,8 +39,8 @@ export class MeetingRepository {
     return this.records.removeTree(getMeetingPrefix(uid, meetingId));
   }
 
-  private async rebuildEntry(uid: string, meetingId: string): Promise<Meeting | null> {
+  private async rebuildEntry(uid: string, meetingId: string): Promise<Meeting> {
     const segments = await this.segments.loadSegments(uid, meetingId).catch(() => []);
-    return rebuildMeeting(segments, await this.summaries.loadRecord(uid, meetingId));
+    return rebuildMeeting(meetingId, segments, await this.summaries.loadRecord(uid, meetingId));
   }
 }

@@ -17,15 +17,18 @@ export type ReadResult<Data> = DecodedRecord<Data> | { kind: 'readFailed' };
  */
 export class RecordStore {
   private lastOperation: Promise<unknown> = Promise.resolve();
-  private readonly closedPrefixes = new Set<string>();
+  /** Keys under these prefixes are neither listed nor written. */
+  private readonly removedPrefixes: string[] = [];
 
   constructor(
     private readonly store: KeyValueStore,
     private readonly reportProblem: (problem: StorageProblem) => void,
   ) {}
 
-  async listKeys(prefix: string): Promise<string[]> {
-    return this.enqueue('recordUnreadable', () => this.findKeys([prefix]));
+  listKeys(prefix: string): Promise<string[]> {
+    return this.enqueue('recordUnreadable', async () =>
+      (await this.findKeys([prefix])).filter((key) => !this.isRemoved(key)),
+    );
   }
 
   /** Resolves to one result per key, so that an unreadable record affects no other. */
@@ -57,7 +60,7 @@ export class RecordStore {
     updateData: (current: Data | null) => Data | null,
   ): Promise<Data | null> {
     return this.enqueue('saveFailed', async () => {
-      if (this.isClosed(key)) return null;
+      if (this.isRemoved(key)) return null;
       const value = await this.store.getItem(key);
       const record = this.decodeAndReport(value, schema);
       if (record.kind === 'newerFormat') {
@@ -100,13 +103,14 @@ export class RecordStore {
         if (!hasMarker) throw error;
         this.reportProblem('saveFailed');
       }
-      this.closedPrefixes.add(prefix);
+      this.removedPrefixes.push(prefix);
     });
   }
 
   finishRemovals(): Promise<void> {
     return this.enqueue('saveFailed', async () => {
       for (const markerKey of await this.findKeys([REMOVAL_PREFIX])) {
+        this.removedPrefixes.push(markerKey.slice(REMOVAL_PREFIX.length));
         const marker = decodeRecord(await this.store.getItem(markerKey), prefixListSchema);
         if (marker.kind === 'valid') await this.removeMarkedKeys(markerKey, marker.data);
       }
@@ -119,7 +123,7 @@ export class RecordStore {
     const toScopedKey = (key: string): string => key.slice(prefix.length);
     const multiSet: KeyValueStore['multiSet'] = (entries) =>
       this.enqueue('saveFailed', async () => {
-        if (this.isClosed(prefix)) return;
+        if (this.isRemoved(prefix)) return;
         await this.store.multiSet(entries.map(([key, value]) => [toFullKey(key), value]));
       });
     return {
@@ -186,7 +190,7 @@ export class RecordStore {
     await this.store.multiRemove([markerKey]);
   }
 
-  private isClosed(key: string): boolean {
-    return [...this.closedPrefixes].some((prefix) => key.startsWith(prefix));
+  private isRemoved(key: string): boolean {
+    return this.removedPrefixes.some((prefix) => key.startsWith(prefix));
   }
 }

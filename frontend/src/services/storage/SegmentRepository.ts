@@ -46,15 +46,19 @@ export class SegmentRepository {
     return null;
   }
 
-  /** Resolves to false, and changes nothing, if the index is taken or the meeting is deleted. */
-  async addSegment(uid: string, segment: Segment): Promise<boolean> {
+  /**
+   * Resolves to the segment stored under that index, which is the earlier one if the index was
+   * taken, or to null if the meeting is deleted.
+   */
+  async addSegment(uid: string, segment: Segment): Promise<Segment | null> {
     const key = getSegmentPageKey(uid, segment.meetingId, getPageNumber(segment.index));
+    const hasSameIndex = ({ index }: Segment): boolean => index === segment.index;
     const savedPage = await this.records.update(key, segmentPageSchema, (page) =>
-      page?.some(({ index }) => index === segment.index)
-        ? null
+      page?.some(hasSameIndex)
+        ? page
         : [...(page ?? []), segment].sort((a, b) => a.index - b.index),
     );
-    return savedPage !== null;
+    return savedPage?.find(hasSameIndex) ?? null;
   }
 
   /** Applies `updateSegment` to the stored segments with `indexes`, and resolves to the results. */

@@ -27,7 +27,7 @@ function loadAccount(account: Account): AppThunk<Promise<void>> {
 
     void dispatch(checkPlan());
     dispatch(resumeSummaries());
-    await dispatch(recoverLiveMeetings());
+    await dispatch(recoverLiveMeetings()).catch(ignoreReportedError);
   };
 }
 

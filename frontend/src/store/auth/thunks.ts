@@ -5,6 +5,7 @@ import {
   signInSchema,
   signUpSchema,
 } from '../../utils/validation';
+import { selectIsOnline } from '../app/selectors';
 import { storageProblemOccurred } from '../app/slice';
 import { ignoreReportedError } from '../ignoreReportedError';
 import { parseInput } from '../parseInput';
@@ -70,13 +71,15 @@ export function signOut(): AppThunk<Promise<void>> {
 function deleteServerAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
     const { isDeletionUnconfirmed } = getState().auth;
+    const isOnline = selectIsOnline(getState());
     try {
       await api.deleteAccount();
     } catch (error) {
       const code = getErrorCode(error);
       // The earlier request deleted the account, and so invalidated its tokens.
       if (code === 'invalid_token' && isDeletionUnconfirmed) return;
-      if (code === 'timeout' || code === 'no_connection') dispatch(deletionWentUnanswered());
+      const isUnanswered = code === 'timeout' || code === 'no_connection';
+      if (isOnline && isUnanswered) dispatch(deletionWentUnanswered());
       throw error;
     }
   };

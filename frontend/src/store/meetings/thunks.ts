@@ -2,6 +2,7 @@ import { AppError, withErrorCode } from '../../services/api/errors';
 import { titleSchema } from '../../utils/validation';
 import { requireUid } from '../auth/selectors';
 import { ignoreReportedError } from '../ignoreReportedError';
+import { recoverLiveMeetings } from '../live/recovery';
 import { discardLiveMeeting } from '../live/teardown';
 import { parseInput } from '../parseInput';
 import type { AppThunk } from '../types';
@@ -33,7 +34,13 @@ export function deleteMeeting(meetingId: string): AppThunk<Promise<void>> {
     await withErrorCode('storage_failed', services.sharing.deleteMeetingExports(uid, meetingId));
     await dispatch(discardLiveMeeting(meetingId));
     await dispatch(applyFreeMeetingRule(meetingId)).catch(ignoreReportedError);
-    await repositories.meetings.deleteMeeting(uid, meetingId);
+    try {
+      await repositories.meetings.deleteMeeting(uid, meetingId);
+    } catch (error) {
+      // The meeting remains, so its recording or upload must be usable again.
+      await dispatch(recoverLiveMeetings()).catch(ignoreReportedError);
+      throw error;
+    }
     tasks.cancelMeetingTasks(meetingId);
     dispatch(meetingDeleted({ meetingId }));
   };

@@ -47,30 +47,43 @@ function translateSummary(
   };
 }
 
-/** Translates the summary into `lang`, unless it exists. A failure appears in the summary view. */
+function runTranslation(
+  meetingId: string,
+  lang: Lang,
+  signal: AbortSignal,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(translationRequestChanged({ meetingId, lang, request: { kind: 'pending' } }));
+    try {
+      const record = await dispatch(readSummaryRecord(meetingId));
+      const original = record && getOriginalSummary(record);
+      if (!original) throw new AppError('storage_failed', `Meeting ${meetingId} has no summary`);
+      if (!record.byLang[lang]) {
+        await dispatch(
+          runAttempts(() => dispatch(translateSummary(original, lang, signal)), signal),
+        );
+      }
+      dispatch(translationRequestChanged({ meetingId, lang, request: undefined }));
+    } catch (error) {
+      if (signal.aborted) return;
+      const request = { kind: 'failed', code: getErrorCode(error) } as const;
+      dispatch(translationRequestChanged({ meetingId, lang, request }));
+    }
+  };
+}
+
+/** Translates a finished summary into `lang`, unless it has been. A failure appears in the view. */
 export function requestSummaryInLang(input: {
   meetingId: string;
   lang: Lang;
 }): AppThunk<Promise<void>> {
-  const { meetingId, lang } = input;
-  return (dispatch, _getState, { tasks }) =>
-    tasks.runTask(meetingId, `summary/${lang}`, async (signal) => {
-      dispatch(translationRequestChanged({ meetingId, lang, request: { kind: 'pending' } }));
-      try {
-        const record = await dispatch(readSummaryRecord(meetingId));
-        const original = record && !record.byLang[lang] ? getOriginalSummary(record) : undefined;
-        if (original) {
-          await dispatch(
-            runAttempts(() => dispatch(translateSummary(original, lang, signal)), signal),
-          );
-        }
-        dispatch(translationRequestChanged({ meetingId, lang, request: undefined }));
-      } catch (error) {
-        if (signal.aborted) return;
-        const request = { kind: 'failed', code: getErrorCode(error) } as const;
-        dispatch(translationRequestChanged({ meetingId, lang, request }));
-      }
-    });
+  return async (dispatch, getState, { tasks }) => {
+    const { meetingId, lang } = input;
+    if (selectMeetingById(getState(), meetingId)?.status !== 'summarized') return;
+    await tasks.runTask(meetingId, `summary/${lang}`, (signal) =>
+      dispatch(runTranslation(meetingId, lang, signal)),
+    );
+  };
 }
 
 /** Repeats whatever failed: the summary, or its translations. A failure appears in the view. */

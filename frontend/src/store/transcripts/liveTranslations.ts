@@ -8,9 +8,6 @@ import { selectOpenTranscript } from './selectors';
 import { translationsFailed } from './slice';
 import { findMissingTranslations, type MissingTranslation, translateBatch } from './translations';
 
-/** A line that fails this often waits for the summary, so that it cannot use up the daily limit. */
-const MAX_FAILURES_PER_SEGMENT = 3;
-
 /** The newest lines come first, because they are the ones on screen. */
 function selectNextBatch(state: RootState, meetingId: string): MissingTranslation[] {
   const meeting = selectUnfinishedMeeting(state);
@@ -20,11 +17,11 @@ function selectNextBatch(state: RootState, meetingId: string): MissingTranslatio
   const pairLangs = state.transcripts.isFaceToFaceOpen
     ? [meeting.sourceLang, meeting.targetLang]
     : [];
-  const { segments, failedTranslationCounts } = transcript;
+  const { segments, translationBackoffs } = transcript;
+  const isDue = ({ segment }: MissingTranslation): boolean =>
+    segments.length >= (translationBackoffs[segment.index]?.retryAtSegmentCount ?? 0);
   return findMissingTranslations(segments, [selectReaderLang(state), ...pairLangs])
-    .filter(
-      ({ segment }) => (failedTranslationCounts[segment.index] ?? 0) < MAX_FAILURES_PER_SEGMENT,
-    )
+    .filter(isDue)
     .slice(-MAX_TRANSLATION_ITEMS);
 }
 

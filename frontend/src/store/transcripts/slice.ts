@@ -7,6 +7,12 @@ import { meetingDeleted } from '../meetings/slice';
 
 export type TranscriptStatus = 'loading' | 'loaded' | 'failed';
 
+/** Measured in finals. The wait doubles with each failure, so an outage cannot use up the limit. */
+export interface TranslationBackoff {
+  delaySegmentCount: number;
+  retryAtSegmentCount: number;
+}
+
 export interface OpenTranscript {
   status: TranscriptStatus;
   /** The number of screens and live sessions that use the transcript. */
@@ -14,8 +20,8 @@ export interface OpenTranscript {
   /** Finals, in index order. */
   segments: Segment[];
   summaryRecord: SummaryRecord | null;
-  /** By segment index: how often POST /translate returned no text for it during the meeting. */
-  failedTranslationCounts: Record<number, number>;
+  /** By segment index, for the lines that POST /translate returned no text for. */
+  translationBackoffs: Record<number, TranslationBackoff>;
 }
 
 export interface TranscriptsState {
@@ -48,7 +54,7 @@ const transcriptsSlice = createSlice({
         openCount: 0,
         segments: [],
         summaryRecord: null,
-        failedTranslationCounts: {},
+        translationBackoffs: {},
       });
       transcript.openCount += 1;
       if (transcript.status === 'failed') transcript.status = 'loading';
@@ -94,9 +100,15 @@ const transcriptsSlice = createSlice({
       if (transcript) transcript.summaryRecord = payload.summaryRecord;
     },
     translationsFailed(state, { payload }: MeetingAction<{ indexes: number[] }>) {
-      const counts = state.byMeetingId[payload.meetingId]?.failedTranslationCounts;
-      if (!counts) return;
-      for (const index of payload.indexes) counts[index] = (counts[index] ?? 0) + 1;
+      const transcript = state.byMeetingId[payload.meetingId];
+      if (!transcript) return;
+      const { segments, translationBackoffs } = transcript;
+      for (const index of new Set(payload.indexes)) {
+        const previous = translationBackoffs[index];
+        const delaySegmentCount = previous ? 2 * previous.delaySegmentCount : 1;
+        const retryAtSegmentCount = segments.length + delaySegmentCount;
+        translationBackoffs[index] = { delaySegmentCount, retryAtSegmentCount };
+      }
     },
     faceToFaceToggled(state, { payload: isOpen }: PayloadAction<boolean>) {
       state.isFaceToFaceOpen = isOpen;

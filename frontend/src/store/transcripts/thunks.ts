@@ -54,8 +54,8 @@ export function closeTranscript(meetingId: string): AppThunk {
 /** Resolves once the segment is stored. A second call with the same index changes nothing. */
 export function saveFinalSegment(segment: Segment): AppThunk<Promise<void>> {
   return async (dispatch, getState, { repositories }) => {
-    const isAdded = await repositories.segments.addSegment(requireUid(getState()), segment);
-    if (isAdded) dispatch(finalSegmentSaved(segment));
+    const savedSegment = await repositories.segments.addSegment(requireUid(getState()), segment);
+    if (savedSegment) dispatch(finalSegmentSaved(savedSegment));
   };
 }
 
