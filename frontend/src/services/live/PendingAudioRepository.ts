@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LANGS } from '../../types/language';
 import type { KeyValueStore } from '../../types/services';
+import { decodeRecord, encodeRecord } from '../storage/recordFormat';
 import type { AudioChunk, SeqRange } from './audioChunk';
 
 const KEY_PREFIX = 'audio/';
@@ -27,18 +28,11 @@ export interface StoredAudio {
   /** In seq order. Unreadable rows are listed, but add no chunks. */
   rows: SeqRange[];
   chunks: AudioChunk[];
+  hasUnreadableRows: boolean;
 }
 
 function getRowKey({ firstSeq, lastSeq }: SeqRange): string {
   return `${KEY_PREFIX}${firstSeq}-${lastSeq}`;
-}
-
-function parseValue<Value>(schema: z.ZodType<Value>, json: string | null): Value | null {
-  try {
-    return json === null ? null : schema.parse(JSON.parse(json));
-  } catch {
-    return null;
-  }
 }
 
 /** One meeting's unacknowledged audio, in rows of a few seconds, and its last ack. */
@@ -48,24 +42,27 @@ export class PendingAudioRepository {
 
   async loadAudio(): Promise<StoredAudio> {
     const rows = await this.listRows();
-    const chunks: AudioChunk[] = [];
-    for (const row of rows) {
-      chunks.push(...(parseValue(rowSchema, await this.store.getItem(getRowKey(row))) ?? []));
-    }
-    const ackedSeq = parseValue(ackedSeqSchema, await this.store.getItem(ACKED_SEQ_KEY)) ?? -1;
-    return { ackedSeq, rows, chunks };
+    const chunksByRow = await Promise.all(
+      rows.map((row) => this.readRecord(getRowKey(row), rowSchema)),
+    );
+    return {
+      ackedSeq: (await this.readRecord(ACKED_SEQ_KEY, ackedSeqSchema)) ?? -1,
+      rows,
+      chunks: chunksByRow.flatMap((chunks) => chunks ?? []),
+      hasUnreadableRows: chunksByRow.includes(null),
+    };
   }
 
   /** The ack is stored with the row, so that a hole before the row means lost audio. */
   saveRow(row: SeqRange, chunks: AudioChunk[], ackedSeq: number): Promise<void> {
     return this.store.multiSet([
-      [ACKED_SEQ_KEY, JSON.stringify(ackedSeq)],
-      [getRowKey(row), JSON.stringify(chunks)],
+      [ACKED_SEQ_KEY, encodeRecord(ackedSeq)],
+      [getRowKey(row), encodeRecord(chunks)],
     ]);
   }
 
   saveAckedSeq(ackedSeq: number): Promise<void> {
-    return this.store.setItem(ACKED_SEQ_KEY, JSON.stringify(ackedSeq));
+    return this.store.setItem(ACKED_SEQ_KEY, encodeRecord(ackedSeq));
   }
 
   deleteRows(rows: SeqRange[]): Promise<void> {
@@ -75,6 +72,12 @@ export class PendingAudioRepository {
   async deleteAudio(): Promise<void> {
     const keys = await this.store.getAllKeys();
     await this.store.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+  }
+
+  /** Resolves to null for a missing or unreadable record, which must not cost the others. */
+  private async readRecord<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | null> {
+    const record = decodeRecord(await this.store.getItem(key).catch(() => null), schema);
+    return record.kind === 'valid' ? record.data : null;
   }
 
   private async listRows(): Promise<SeqRange[]> {

@@ -29,7 +29,7 @@ function findMissingAudio({ chunks, ackedSeq, nextSeq }: PendingAudio): AudioGap
 
 /** Works out where a meeting continues, from records that a kill may have left at any moment. */
 export function restoreAudio(
-  stored: StoredAudio,
+  stored: Pick<StoredAudio, 'ackedSeq' | 'rows' | 'chunks'>,
   meeting: Pick<Meeting, 'durationSec' | 'gaps'>,
   lastFinal: Pick<Segment, 'endMs'> | null,
 ): RestoredAudio {

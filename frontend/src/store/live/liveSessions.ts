@@ -10,11 +10,13 @@ export interface Recording {
 
 /** The running objects behind the live state, which Redux state cannot hold. */
 export interface LiveSessions {
+  /** True while a new meeting is being stored, before it is in the state. */
+  isCreatingMeeting: boolean;
   recording: Recording | null;
   /** By meeting id: the recording's stream, and those of ended meetings with pending audio. */
   streams: Map<string, MeetingStream>;
 }
 
 export function createLiveSessions(): LiveSessions {
-  return { recording: null, streams: new Map() };
+  return { isCreatingMeeting: false, recording: null, streams: new Map() };
 }

@@ -1,15 +1,12 @@
 import { restoreAudio } from '../../services/live/restoreAudio';
-import type { Meeting } from '../../types/meeting';
+import { storageProblemOccurred } from '../app/slice';
+import { ignoreReportedError } from '../ignoreReportedError';
 import { updateMeeting } from '../meetings/persistence';
-import { selectMeetingById, selectMeetings } from '../meetings/selectors';
+import { isUnfinished, selectMeetingById, selectMeetings } from '../meetings/selectors';
 import { loadLastSegment } from '../transcripts/thunks';
 import type { AppThunk } from '../types';
-import { openAudioRepository, openStream } from './streams';
+import { endStream, openAudioRepository, openStream } from './streams';
 import { openRecording } from './thunks';
-
-function isUnfinished({ status }: Meeting): boolean {
-  return status === 'live' || status === 'paused';
-}
 
 /** Reopens the unfinished meeting as paused, and resumes the uploads of ended ones. */
 export function recoverLiveMeetings(): AppThunk<Promise<void>> {
@@ -17,7 +14,9 @@ export function recoverLiveMeetings(): AppThunk<Promise<void>> {
     const meetings = selectMeetings(getState()).filter(
       (meeting) => isUnfinished(meeting) || meeting.hasPendingAudio,
     );
-    await Promise.all(meetings.map(({ id }) => dispatch(recoverMeeting(id))));
+    await Promise.all(
+      meetings.map(({ id }) => dispatch(recoverMeeting(id)).catch(ignoreReportedError)),
+    );
   };
 }
 
@@ -27,17 +26,20 @@ function recoverMeeting(meetingId: string): AppThunk<Promise<void>> {
     const lastFinal = await dispatch(loadLastSegment(meetingId));
     const meeting = selectMeetingById(getState(), meetingId);
     if (!meeting || liveSessions.streams.has(meetingId)) return;
+    if (stored.hasUnreadableRows) dispatch(storageProblemOccurred('recordUnreadable'));
 
     const { pendingAudio, gaps } = restoreAudio(stored, meeting, lastFinal);
     const position = { pendingAudio, savedRows: stored.rows, lastFinal };
     const stream = dispatch(openStream(meeting, position));
-    if (isUnfinished(meeting)) {
+    void dispatch(updateMeeting(meetingId, { gaps }));
+
+    // An older unfinished meeting is one whose End could not be stored.
+    if (selectMeetings(getState()).find(isUnfinished)?.id === meetingId) {
       const durationSec = stream.recordedSec;
-      void dispatch(updateMeeting(meetingId, { status: 'paused', durationSec, gaps }));
+      void dispatch(updateMeeting(meetingId, { status: 'paused', durationSec }));
       dispatch(openRecording(meetingId, stream, 'restart'));
     } else {
-      void dispatch(updateMeeting(meetingId, { gaps }));
-      stream.end();
+      dispatch(endStream(meetingId, stream));
     }
   };
 }

@@ -5,8 +5,11 @@ import { PendingAudioRepository } from '../../services/live/PendingAudioReposito
 import { PendingAudioWriter } from '../../services/live/PendingAudioWriter';
 import { INITIAL_STREAM_STATUS } from '../../services/live/StreamStatusTracker';
 import type { Meeting } from '../../types/meeting';
-import { selectUid } from '../auth/selectors';
+import { requireUid } from '../auth/selectors';
+import { ignoreReportedError } from '../ignoreReportedError';
 import { completeMeeting } from '../meetings/completion';
+import { updateMeeting } from '../meetings/persistence';
+import { selectMeetingById } from '../meetings/selectors';
 import type { AppThunk } from '../types';
 import { streamStatusChanged } from './slice';
 import { createStreamListener } from './streamListener';
@@ -27,7 +30,7 @@ export const START_OF_MEETING: StreamPosition = {
 
 export function openAudioRepository(meetingId: string): AppThunk<PendingAudioRepository> {
   return (_dispatch, getState, { repositories }) =>
-    new PendingAudioRepository(repositories.openMeetingStore(selectUid(getState()), meetingId));
+    new PendingAudioRepository(repositories.openMeetingStore(requireUid(getState()), meetingId));
 }
 
 export function openStream(meeting: Meeting, position: StreamPosition): AppThunk<MeetingStream> {
@@ -56,6 +59,21 @@ export function openStream(meeting: Meeting, position: StreamPosition): AppThunk
   };
 }
 
+/** Marks the meeting as ended. Its stream goes on until all audio is transcribed. */
+export function endStream(meetingId: string, stream: MeetingStream): AppThunk<void> {
+  return (dispatch, getState) => {
+    stream.end();
+    void dispatch(
+      updateMeeting(meetingId, {
+        status: 'ended',
+        endedAt: selectMeetingById(getState(), meetingId)?.endedAt ?? new Date().toISOString(),
+        durationSec: stream.recordedSec,
+        hasPendingAudio: true,
+      }),
+    );
+  };
+}
+
 function finishUpload(
   meetingId: string,
   repository: PendingAudioRepository,
@@ -63,7 +81,7 @@ function finishUpload(
   return async (dispatch) => {
     await dispatch(closeStream(meetingId));
     await dispatch(completeMeeting(meetingId));
-    // Recovery needs the stored ack until the meeting is complete. The store reports a failure.
-    await repository.deleteAudio().catch(() => undefined);
+    // Recovery needs the stored ack until the meeting is complete.
+    await repository.deleteAudio().catch(ignoreReportedError);
   };
 }

@@ -12,7 +12,7 @@ import type { Recording } from './liveSessions';
 import { createNotification } from './notifications';
 import { selectPauseReason } from './selectors';
 import { audioRecorded, pauseReasonChanged, recordingOpened } from './slice';
-import { openStream, START_OF_MEETING } from './streams';
+import { endStream, openStream, START_OF_MEETING } from './streams';
 import { closeRecording } from './teardown';
 
 const WARNING_CHUNK_COUNT = DURATION_WARNING_SEC * CHUNKS_PER_SECOND;
@@ -22,11 +22,14 @@ const MAX_CHUNK_COUNT = MAX_DURATION_SEC * CHUNKS_PER_SECOND;
 export function startMeeting(
   details: LanguagePair & { title: string },
 ): AppThunk<Promise<'started' | 'microphoneDenied'>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, liveSessions }) => {
     if (!(await services.microphone.requestPermission())) return 'microphoneDenied';
-    if (selectUnfinishedMeeting(getState())) return 'started';
+    if (liveSessions.isCreatingMeeting || selectUnfinishedMeeting(getState())) return 'started';
 
-    const meeting = await dispatch(createMeeting(details));
+    liveSessions.isCreatingMeeting = true;
+    const meeting = await dispatch(createMeeting(details)).finally(() => {
+      liveSessions.isCreatingMeeting = false;
+    });
     const stream = dispatch(openStream(meeting, START_OF_MEETING));
     const { recorder } = dispatch(openRecording(meeting.id, stream, null));
     await recorder.record(createNotification('recordingTitle'));
@@ -64,20 +67,12 @@ export function changeLanguages({ sourceLang, targetLang }: LanguagePair): AppTh
   };
 }
 
-/** Waits for neither storage nor the network. The stream goes on until its audio is transcribed. */
+/** Waits for neither storage nor the network. */
 export function endMeeting(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { liveSessions: { recording } }) => {
     if (!recording) return;
     dispatch(closeRecording());
-    recording.stream.end();
-    void dispatch(
-      updateMeeting(recording.meetingId, {
-        status: 'ended',
-        endedAt: new Date().toISOString(),
-        durationSec: recording.stream.recordedSec,
-        hasPendingAudio: true,
-      }),
-    );
+    dispatch(endStream(recording.meetingId, recording.stream));
   };
 }
 
