@@ -4,7 +4,7 @@ import { vi } from 'date-fns/locale/vi';
 import { zhCN } from 'date-fns/locale/zh-CN';
 
 import { i18n } from '../i18n/i18n';
-import { LANGUAGE_NAMES, type Lang, type LanguagePair } from '../types/language';
+import { LANGUAGE_NAMES, LANGUAGE_TAGS, type Lang, type LanguagePair } from '../types/language';
 
 /** A date, an ISO string or milliseconds since the epoch. */
 type DateInput = Date | string | number;
@@ -75,4 +75,9 @@ export function formatClock(elapsedSec: number): string {
 /** "English → Tiếng Việt" */
 export function formatLanguagePair({ sourceLang, targetLang }: LanguagePair): string {
   return `${LANGUAGE_NAMES[sourceLang]} → ${LANGUAGE_NAMES[targetLang]}`;
+}
+
+/** "30,000" */
+export function formatNumber(value: number, lang: Lang): string {
+  return value.toLocaleString(LANGUAGE_TAGS[lang]);
 }

@@ -22,6 +22,7 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,6 +45,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontScale,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles(createStyles);
@@ -71,6 +73,7 @@ export function Button({
         weight="semibold"
         color={contentColor}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

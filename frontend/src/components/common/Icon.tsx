@@ -19,3 +19,10 @@ export function Icon({ name, size = 20, color = 'text', style }: IconProps): Rea
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
 }
+
+/** Makes Paper's own components draw Ionicons. */
+export const PAPER_SETTINGS = {
+  icon: ({ name, size, color }: { name: string; size: number; color?: string }): ReactNode => (
+    <Ionicons aria-hidden name={name as IconName} size={size} color={color} />
+  ),
+};

@@ -1,24 +1,26 @@
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../styles/useTheme';
 import { AppText, type AppTextProps } from './AppText';
 
 /** The title of a dialog or a sheet. It takes the screen reader's focus once the overlay is in. */
-export function OverlayHeading({ style, ...textProps }: AppTextProps): ReactNode {
+export function OverlayHeading(textProps: AppTextProps): ReactNode {
   const headingRef = useRef<ComponentRef<typeof View>>(null);
+  const { device } = useServices();
   const { durations } = useTheme();
 
   useEffect(() => {
     const timer = setTimeout(() => {
-      if (headingRef.current) AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+      if (headingRef.current) device.focusScreenReader(headingRef.current);
     }, durations.slow);
     return () => clearTimeout(timer);
-  }, [durations.slow]);
+  }, [device, durations.slow]);
 
   return (
     <View ref={headingRef} accessible role="heading">
-      <AppText variant="title" {...textProps} style={style} />
+      <AppText variant="title" {...textProps} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -30,6 +31,8 @@ export interface SheetPanelProps {
 
 const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 800;
+/** With less window height per unit of font scale, the footer scrolls with the content. */
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 520;
 
 /** The panel of a sheet, at the bottom of its parent. A tap above it or a downward drag closes it. */
 export function SheetPanel({
@@ -43,6 +46,9 @@ export function SheetPanel({
   const styles = useStyles(createStyles);
   const { durations, spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const footerView = footer && <View style={styles.footer}>{footer}</View>;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
@@ -90,14 +96,11 @@ export function SheetPanel({
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          <View style={styles.content}>{children}</View>
+          {!isFooterPinned && footerView}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {isFooterPinned && footerView}
       </Animated.View>
     </KeyboardAvoidingView>
   );

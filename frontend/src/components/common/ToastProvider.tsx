@@ -1,7 +1,8 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useServices } from '../../contexts/ServicesContext';
 import { ToastContext } from '../../contexts/ToastContext';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
@@ -13,12 +14,16 @@ const BOTTOM_OFFSET = 140;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles(createStyles);
+  const { device } = useServices();
   const [toast, setToast] = useState({ id: 0, message: '', isVisible: false });
 
-  const showToast = useCallback((message: string) => {
-    setToast(({ id }) => ({ id: id + 1, message, isVisible: true }));
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const showToast = useCallback(
+    (message: string) => {
+      setToast(({ id }) => ({ id: id + 1, message, isVisible: true }));
+      device.announce(message);
+    },
+    [device],
+  );
 
   return (
     <ToastContext value={showToast}>

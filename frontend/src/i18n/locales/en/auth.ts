@@ -1,1 +1,41 @@
-export const auth = {} as const;
+export const auth = {
+  tagline: '中文 · English · Tiếng Việt, side by side',
+  readerLangButton: 'I read {{language}}',
+  email: 'E-mail',
+  emailPlaceholder: 'name@example.com',
+  password: 'Password',
+  passwordHint: 'At least {{length}} characters',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  or: 'or',
+  continueWith: {
+    apple: 'Continue with Apple',
+    google: 'Continue with Google',
+  },
+  signIn: {
+    submit: 'Sign in',
+    forgotPassword: 'Forgot password?',
+    newHere: 'New here?',
+    createAccount: 'Create an account',
+    sessionExpired: 'Your session has expired. Sign in again to get back to your meetings.',
+  },
+  signUp: {
+    title: 'Create your account',
+    subtitle: 'Your first meeting is free',
+    submit: 'Create account',
+    agreement: 'By continuing, you accept our terms and privacy policy.',
+  },
+  reset: {
+    title: 'Reset your password',
+    subtitle: 'We’ll e-mail you a code.',
+    sendCode: 'Send code',
+    codeTitle: 'Check your e-mail',
+    codeSubtitle: 'If {{email}} has an account, a code is on its way.',
+    code: 'Code',
+    newPassword: 'New password',
+    submit: 'Reset password',
+    resendCode: 'Send a new code',
+    codeResent: 'A new code is on its way',
+    changeEmail: 'Change e-mail',
+  },
+} as const;

@@ -12,6 +12,14 @@ export const common = {
   from: 'From',
   to: 'To',
   readerLang: 'I read',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   duration: {
     seconds: '{{seconds}} s',
     minutes: '{{minutes}} min',
@@ -26,7 +34,6 @@ export const common = {
     reload: 'Reload',
   },
   storageNotice: {
-    saveFailed: 'Couldn’t save to this phone. Free up some storage space.',
     recordUnreadable: 'A damaged record couldn’t be read. Your other meetings are safe.',
     newerFormat: 'Some records come from a newer version of Tolka. Update the app to open them.',
   },

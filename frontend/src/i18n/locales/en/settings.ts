@@ -1,1 +1,62 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  defaultLanguages: 'Default languages',
+  readerLangHint:
+    'Tolka and your summaries appear in this language, and it stands out in transcripts.',
+  plan: {
+    label: 'Plan',
+    freeAvailable: '1 free meeting',
+    freeUsed: 'Free meeting used',
+    active: 'Active',
+    activeUntil: 'Until {{date}}',
+    expired: 'Expired',
+  },
+  limits: {
+    title: 'Limits',
+    meetingLength: 'Length of a meeting',
+    offlineAudio: 'Audio kept while offline',
+    glossaryTerms: 'Glossary terms',
+    audioPerDay: 'Meeting time a day',
+    concurrentMeetings: 'Phones in a meeting at once',
+    summariesPerDay: 'Summaries a day',
+    translationsPerDay: 'Extra translated lines a day',
+    loadFailed: 'Couldn’t load the daily limits.',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your meetings stay on this phone, and come back when you sign in again.',
+    recordingNote: 'The meeting in progress will be paused.',
+  },
+  deletion: {
+    label: 'Delete account and data',
+    title: 'Delete your account?',
+    message: 'Your account and all its meetings on this phone are erased. This can’t be undone.',
+    subscriptionNote: 'This doesn’t cancel a subscription. Cancel it in the store first.',
+    manageSubscription: 'Manage subscription',
+    confirm: 'Delete account',
+    inProgress: 'Deleting…',
+    failed: 'Couldn’t delete your account. Nothing on this phone was deleted.',
+    done: 'Your account and data were deleted',
+  },
+  privacyNote:
+    'Your meetings are stored only on this phone. Audio and text go to outside services for processing. We keep none of it and never use it to train AI.',
+  glossary: {
+    title: 'Glossary',
+    termCount_one: '{{count}} term',
+    termCount_other: '{{count}} terms',
+    usage: '{{termCount}} of {{maxCount}} terms',
+    explanation: 'Terms are sent with each meeting as hints, and never stored on our servers.',
+    emptyTitle: 'No terms yet',
+    emptyMessage:
+      'Add names and product terms, so that Tolka hears them right and translates them your way.',
+    add: 'Add a term',
+    newTitle: 'New term',
+    editTitle: 'Edit term',
+    term: 'Name or term',
+    translations: 'Always translate it as (optional)',
+    deleteButton: 'Delete {{term}}',
+    deleteTitle: 'Delete this term?',
+    deleteMessage: '“{{term}}” won’t be used as a hint in later meetings.',
+  },
+} as const;

@@ -6,7 +6,7 @@ export const common: Translation<typeof en> = {
   cancel: 'Hủy',
   close: 'Đóng',
   delete: 'Xóa',
-  dismiss: 'Bỏ qua',
+  dismiss: 'Đã hiểu',
   retry: 'Thử lại',
   save: 'Lưu',
   loading: 'Đang tải',
@@ -15,6 +15,14 @@ export const common: Translation<typeof en> = {
   from: 'Từ',
   to: 'Sang',
   readerLang: 'Tôi đọc',
+  terms: 'Điều khoản',
+  privacy: 'Quyền riêng tư',
+  discard: {
+    title: 'Bỏ các thay đổi?',
+    message: 'Nội dung bạn vừa nhập chưa được lưu.',
+    confirm: 'Bỏ thay đổi',
+    cancel: 'Sửa tiếp',
+  },
   duration: {
     seconds: '{{seconds}} giây',
     minutes: '{{minutes}} phút',
@@ -29,7 +37,6 @@ export const common: Translation<typeof en> = {
     reload: 'Tải lại',
   },
   storageNotice: {
-    saveFailed: 'Không lưu được vào điện thoại. Hãy giải phóng bớt dung lượng.',
     recordUnreadable: 'Không đọc được một bản ghi bị hỏng. Các cuộc họp khác vẫn an toàn.',
     newerFormat: 'Một số bản ghi thuộc phiên bản Tolka mới hơn. Hãy cập nhật ứng dụng để mở.',
   },

@@ -1,4 +1,50 @@
 import type { Translation } from '../../types';
 import type { errors as en } from '../en/errors';
 
-export const errors: Translation<typeof en> = {};
+export const errors: Translation<typeof en> = {
+  codes: {
+    no_connection: 'Không có kết nối',
+    timeout: 'Máy chủ phản hồi quá lâu. Hãy thử lại.',
+    cancelled: 'Đã hủy',
+    unknown: 'Đã xảy ra lỗi. Hãy thử lại.',
+    invalid_request: 'Thông tin không hợp lệ. Hãy kiểm tra lại.',
+    request_too_large: 'Nội dung quá dài, Tolka không thể xử lý trong một lần.',
+    invalid_token: 'Phiên đăng nhập đã hết hạn. Hãy đăng nhập lại.',
+    wrong_password: 'Sai mật khẩu',
+    email_taken: 'E-mail này đã có tài khoản. Hãy đăng nhập.',
+    password_account_exists:
+      'E-mail này đã có tài khoản dùng mật khẩu. Hãy đăng nhập bằng mật khẩu đó.',
+    invalid_identity_token: 'Không xác minh được lần đăng nhập này. Hãy thử lại.',
+    platform_sign_in_failed: 'Đăng nhập chưa hoàn tất. Hãy thử lại hoặc dùng e-mail.',
+    invalid_reset_code: 'Mã không đúng hoặc đã hết hạn.',
+    processor_unavailable: 'Dịch vụ ngôn ngữ không phản hồi. Hãy thử lại sau giây lát.',
+    service_unavailable: 'Tolka đang tạm gián đoạn. Hãy thử lại sau giây lát.',
+    signup_limit: 'Mạng này đã tạo quá nhiều tài khoản. Hãy thử lại sau một giờ.',
+    login_limit: 'Bạn đã thử đăng nhập quá nhiều lần. Hãy thử lại sau một giờ.',
+    reset_limit: 'Bạn đã yêu cầu quá nhiều mã. Hãy dùng mã mới nhất hoặc thử lại sau.',
+    summary_limit: 'Bạn đã dùng hết lượt tóm tắt hôm nay. Hãy thử lại vào ngày mai.',
+    translate_limit: 'Bạn đã dùng hết lượt dịch bổ sung hôm nay. Hãy thử lại vào ngày mai.',
+    connection_limit: 'Tài khoản này đang có quá nhiều cuộc họp. Hãy kết thúc bớt một cuộc.',
+    account_audio_limit: 'Bạn đã dùng hết số giờ họp hôm nay. Hãy thử lại vào ngày mai.',
+    server_audio_limit: 'Hôm nay Tolka đã quá tải. Hãy thử lại sau.',
+    storage_failed: 'Không lưu được vào điện thoại. Hãy giải phóng bớt dung lượng.',
+    store_unavailable: 'Không kết nối được với cửa hàng. Hãy kiểm tra mạng rồi thử lại.',
+    purchase_failed:
+      'Giao dịch không thành công. Hãy thử lại, hoặc chạm Khôi phục nếu bạn đã bị trừ tiền.',
+    export_failed: 'Không xuất được cuộc họp. Hãy thử lại.',
+    glossary_duplicate: 'Thuật ngữ này đã có trong danh sách.',
+    glossary_full: 'Danh sách thuật ngữ đã đầy. Hãy xóa bớt để thêm mục mới.',
+  },
+  validation: {
+    emailRequired: 'Hãy nhập e-mail',
+    emailInvalid: 'Hãy nhập e-mail dạng ten@example.com',
+    passwordRequired: 'Hãy nhập mật khẩu',
+    passwordTooShort: 'Cần ít nhất {{length}} ký tự',
+    tooLong: 'Chỉ được tối đa {{length}} ký tự',
+    codeInvalid: 'Hãy nhập {{length}} chữ số trong e-mail',
+    titleRequired: 'Hãy nhập tiêu đề',
+    termRequired: 'Hãy nhập tên hoặc thuật ngữ',
+    textRequired: 'Hãy nhập nội dung của câu',
+  },
+  linkFailed: 'Không mở được trang này.',
+};

@@ -15,6 +15,14 @@ export const common: Translation<typeof en> = {
   from: '源语言',
   to: '目标语言',
   readerLang: '我的语言',
+  terms: '使用条款',
+  privacy: '隐私政策',
+  discard: {
+    title: '放弃修改？',
+    message: '你输入的内容尚未保存。',
+    confirm: '放弃',
+    cancel: '继续编辑',
+  },
   duration: {
     seconds: '{{seconds}} 秒',
     minutes: '{{minutes}} 分钟',
@@ -29,7 +37,6 @@ export const common: Translation<typeof en> = {
     reload: '重新加载',
   },
   storageNotice: {
-    saveFailed: '无法保存到这部手机，请清理一些存储空间。',
     recordUnreadable: '有一条记录已损坏，无法读取。其他会议不受影响。',
     newerFormat: '部分记录来自更新版本的 Tolka，请更新应用后再打开。',
   },

@@ -1,4 +1,62 @@
 import type { Translation } from '../../types';
 import type { settings as en } from '../en/settings';
 
-export const settings: Translation<typeof en> = {};
+export const settings: Translation<typeof en> = {
+  title: '设置',
+  defaultLanguages: '默认语言',
+  readerLangHint: '界面和摘要将使用这种语言，会议记录中也会突出显示它。',
+  plan: {
+    label: '订阅',
+    freeAvailable: '1 场免费会议',
+    freeUsed: '免费会议已用完',
+    active: '已开通',
+    activeUntil: '有效期至 {{date}}',
+    expired: '已到期',
+  },
+  limits: {
+    title: '使用限额',
+    meetingLength: '单场会议时长',
+    offlineAudio: '离线时缓存的音频',
+    glossaryTerms: '术语表词条',
+    audioPerDay: '每天的会议时长',
+    concurrentMeetings: '同时开会的手机数',
+    summariesPerDay: '每天的摘要数',
+    translationsPerDay: '每天补充翻译的句数',
+    loadFailed: '无法获取每日限额。',
+  },
+  signOut: {
+    label: '退出登录',
+    title: '退出登录？',
+    message: '你的会议仍保存在这部手机上，再次登录后即可查看。',
+    recordingNote: '正在进行的会议将会暂停。',
+  },
+  deletion: {
+    label: '删除账号和数据',
+    title: '删除你的账号？',
+    message: '你的账号及其在这部手机上的所有会议都将被清除，且无法恢复。',
+    subscriptionNote: '删除账号不会取消订阅，请先在应用商店中取消。',
+    manageSubscription: '管理订阅',
+    confirm: '删除账号',
+    inProgress: '正在删除…',
+    failed: '未能删除账号，这部手机上的内容没有被删除。',
+    done: '账号和数据已删除',
+  },
+  privacyNote:
+    '你的会议只保存在这部手机上。音频和文字会发送给外部服务处理。我们不保留任何内容，也绝不用于训练 AI。',
+  glossary: {
+    title: '术语表',
+    termCount_other: '{{count}} 个词条',
+    usage: '已用 {{termCount}} / {{maxCount}} 个词条',
+    explanation: '词条会随每场会议作为提示发送，不会保存在我们的服务器上。',
+    emptyTitle: '还没有词条',
+    emptyMessage: '添加人名和产品术语，Tolka 就能听得更准，并按你的译法翻译。',
+    add: '添加词条',
+    newTitle: '新词条',
+    editTitle: '编辑词条',
+    term: '名称或术语',
+    translations: '固定译法（选填）',
+    deleteButton: '删除{{term}}',
+    deleteTitle: '删除这个词条？',
+    deleteMessage: '之后的会议将不再使用“{{term}}”作为提示。',
+  },
+};

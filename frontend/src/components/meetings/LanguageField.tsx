@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { LANGUAGE_NAMES, type Lang } from '../../types/language';
+import { LANGUAGE_OPTIONS } from '../common/languageOptions';
+import { SectionLabel } from '../common/SectionLabel';
+import { SegmentedControl } from '../common/SegmentedControl';
+
+interface LanguageFieldProps {
+  label: string;
+  value: Lang;
+  onChange: (lang: Lang) => void;
+}
+
+export function LanguageField({ label, value, onChange }: LanguageFieldProps): ReactNode {
+  const { device } = useServices();
+  // Neither VoiceOver nor TalkBack reads a radio group's name, so each option repeats it.
+  const options = LANGUAGE_OPTIONS.map((option) => ({
+    ...option,
+    accessibilityLabel: `${label} ${LANGUAGE_NAMES[option.value]}`,
+  }));
+
+  return (
+    <View style={styles.field}>
+      <SectionLabel aria-hidden>{label}</SectionLabel>
+      <SegmentedControl
+        accessibilityLabel={label}
+        options={options}
+        value={value}
+        onChange={(lang) => {
+          device.playHaptic('selection');
+          onChange(lang);
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Theme } from '../../styles/theme';
+import { useStyles } from '../../styles/useTheme';
+import type { PlanOffer } from '../../types/services';
+import { AppText } from '../common/AppText';
+import { Spinner } from '../common/Spinner';
+
+/** `offer` is null while the store is asked for the price. */
+export function OfferCard({ offer }: { offer: PlanOffer | null }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <View accessible style={styles.card}>
+      <View style={styles.row}>
+        <AppText weight="semibold">{t('paywall.planName')}</AppText>
+        {offer ? (
+          <AppText variant="label" color="textSecondary">
+            <AppText variant="heading" weight="bold">
+              {offer.price}
+            </AppText>
+            {` ${t(`paywall.period.${offer.period}`)}`}
+          </AppText>
+        ) : (
+          <Spinner />
+        )}
+      </View>
+      <AppText variant="label" color="textSecondary">
+        {t(offer ? 'paywall.renewal' : 'paywall.loadingPrice')}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    card: {
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      borderWidth: 2,
+      borderColor: colors.primary,
+      borderRadius: radii.card,
+      backgroundColor: colors.chip,
+    },
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      minHeight: 26,
+      columnGap: spacing.md,
+    },
+  });

@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useCommand } from '../../hooks/useCommand';
+import { saveGlossaryEntry } from '../../store/profile/thunks';
+import { LANGS, LANGUAGE_NAMES } from '../../types/language';
+import type { GlossaryEntry } from '../../types/profile';
+import { glossaryEntrySchema } from '../../utils/validation';
+import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { DiscardDialog } from '../common/DiscardDialog';
+import { FormField } from '../common/FormField';
+import { InlineMessage } from '../common/InlineMessage';
+
+interface GlossaryEntrySheetProps {
+  /** Null adds a new entry. */
+  entry: GlossaryEntry | null;
+  onClose: () => void;
+}
+
+/** Open for as long as it is mounted. */
+export function GlossaryEntrySheet({ entry, onClose }: GlossaryEntrySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { run, isRunning, errorCode, errorMessage, clearError } = useCommand();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    resolver: zodResolver(glossaryEntrySchema),
+    defaultValues: {
+      term: entry?.term ?? '',
+      translations: { zh: '', en: '', vi: '', ...entry?.translations },
+    },
+  });
+  const submitForm = handleSubmit((values) =>
+    run(async () => {
+      await dispatch(saveGlossaryEntry({ ...values, id: entry?.id }));
+      onClose();
+    }),
+  );
+  const isTermError = errorCode === 'glossary_duplicate';
+  const sharedFieldProps = {
+    control,
+    spellCheck: false,
+    autoCapitalize: 'none',
+    autoComplete: 'off',
+    enterKeyHint: 'done',
+  } as const;
+
+  return (
+    <>
+      <BottomSheet
+        isVisible
+        title={t(entry ? 'settings.glossary.editTitle' : 'settings.glossary.newTitle')}
+        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+        footer={
+          <>
+            {errorMessage && !isTermError && <InlineMessage message={errorMessage} />}
+            <Button label={t('common.save')} isLoading={isRunning} onPress={submitForm} />
+          </>
+        }
+      >
+        <FormField
+          {...sharedFieldProps}
+          name="term"
+          label={t('settings.glossary.term')}
+          autoFocus={!entry}
+          error={isTermError ? errorMessage : null}
+          onChangeText={clearError}
+        />
+        <AppText role="heading" weight="semibold">
+          {t('settings.glossary.translations')}
+        </AppText>
+        {LANGS.map((lang) => (
+          <FormField
+            {...sharedFieldProps}
+            key={lang}
+            name={`translations.${lang}`}
+            label={LANGUAGE_NAMES[lang]}
+          />
+        ))}
+      </BottomSheet>
+      <DiscardDialog
+        isVisible={isConfirmingDiscard}
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+
+import { getErrorCode, type AppErrorCode } from '../services/api/errors';
+import type { MeetingSearchResult } from '../services/search/MeetingSearch';
+import { endSearch, searchMeetings } from '../store/search/thunks';
+import { useAppDispatch } from './useAppStore';
+
+const DEBOUNCE_MS = 150;
+
+interface SearchState {
+  /** The query that `results` belong to, which trails the typed one. */
+  query: string;
+  results: MeetingSearchResult[];
+  isComplete: boolean;
+  errorCode: AppErrorCode | null;
+}
+
+export interface MeetingSearch extends SearchState {
+  retry: () => void;
+}
+
+const INITIAL_STATE: SearchState = { query: '', results: [], isComplete: false, errorCode: null };
+
+/** Searches as `query` changes, and again each time `isActive` turns true. */
+export function useMeetingSearch(query: string, isActive: boolean): MeetingSearch {
+  const dispatch = useAppDispatch();
+  const [search, setSearch] = useState(INITIAL_STATE);
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    if (!isActive) return;
+    const controller = new AbortController();
+    const updateSearch = (changes: Partial<SearchState>): void => {
+      if (!controller.signal.aborted) setSearch({ ...INITIAL_STATE, query, ...changes });
+    };
+    const timer = setTimeout(() => {
+      dispatch(searchMeetings(query, controller.signal, (results) => updateSearch({ results })))
+        .then((results) => updateSearch({ results, isComplete: true }))
+        .catch((error: unknown) => updateSearch({ errorCode: getErrorCode(error) }));
+    }, DEBOUNCE_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [dispatch, query, isActive, attemptCount]);
+
+  useEffect(() => () => void dispatch(endSearch()), [dispatch]);
+
+  return {
+    ...search,
+    isComplete: search.isComplete && search.query === query,
+    retry: () => setAttemptCount((count) => count + 1),
+  };
+}

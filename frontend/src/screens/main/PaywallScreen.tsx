@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { BrandMark } from '../../components/common/BrandMark';
+import { OverlayHeading } from '../../components/common/OverlayHeading';
+import { SheetPanel } from '../../components/common/SheetPanel';
+import { PlanBenefits } from '../../components/paywall/PlanBenefits';
+import { PurchaseControls } from '../../components/paywall/PurchaseControls';
+import { useServices } from '../../contexts/ServicesContext';
+import { useToast } from '../../contexts/ToastContext';
+import { usePlanState } from '../../hooks/usePlanState';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const showToast = useToast();
+  const planState = usePlanState();
+  const [initialPlanState] = useState(planState);
+
+  const handleActivation = useEffectEvent(() => {
+    device.playHaptic('success');
+    showToast(t('paywall.reason.active'));
+    if (!navigation.isFocused()) return;
+    if (route.params.returnsToNewMeeting) navigation.replace('NewMeeting');
+    else navigation.goBack();
+  });
+
+  // A purchase, a restore and a pending purchase that is approved later all end here.
+  useEffect(() => {
+    if (planState === 'active') handleActivation();
+  }, [planState]);
+
+  return (
+    <SheetPanel
+      title={t('paywall.title')}
+      headerContent={<BrandMark size={48} />}
+      onClose={navigation.goBack}
+      footer={<PurchaseControls />}
+    >
+      <View>
+        <OverlayHeading>{t('paywall.title')}</OverlayHeading>
+        <AppText color="textSecondary">{t(`paywall.reason.${initialPlanState}`)}</AppText>
+      </View>
+      <PlanBenefits />
+    </SheetPanel>
+  );
+}
