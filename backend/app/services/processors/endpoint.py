@@ -1,9 +1,11 @@
 """One HTTP route of a processor, and the mapping of its failures to ProcessorError."""
 
+import asyncio
 import time
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from email.utils import parsedate_to_datetime
+from functools import partial
 from http import HTTPStatus
 
 import aiohttp
@@ -11,6 +13,15 @@ from pydantic import SecretStr, ValidationError
 from yarl import URL
 
 from app.services.processors.errors import InvalidOutputError, ProcessorError
+
+Body = aiohttp.FormData | aiohttp.Payload
+
+_CLOSED_CONNECTION_ERRORS = (
+    aiohttp.ServerDisconnectedError,
+    aiohttp.ClientOSError,
+    aiohttp.ClientConnectionResetError,
+)
+_MAX_RESENDS = 2
 
 
 class Endpoint:
@@ -21,7 +32,7 @@ class Endpoint:
 
     @asynccontextmanager
     async def post(
-        self, body: aiohttp.FormData | aiohttp.Payload, timeout_seconds: float
+        self, body: Body, timeout_seconds: float
     ) -> AsyncIterator[aiohttp.ClientResponse]:
         """Yield a response with status 200; failures while reading or parsing it are mapped too.
 
@@ -29,14 +40,7 @@ class Endpoint:
         """
         path = self._url.path
         try:
-            async with self._session.post(
-                self._url,
-                data=body,
-                headers=self._headers,
-                timeout=aiohttp.ClientTimeout(total=timeout_seconds),
-                # Meeting content goes to the configured address only.
-                allow_redirects=False,
-            ) as response:
+            async with asyncio.timeout(timeout_seconds), await self._send_request(body) as response:
                 if response.status != HTTPStatus.OK:
                     raise ProcessorError(
                         f"{path} returned status {response.status}",
@@ -50,6 +54,25 @@ class Endpoint:
             raise ProcessorError(f"{path} failed with {type(error).__name__}") from None
         except ValidationError:
             raise InvalidOutputError(f"{path} returned a malformed response") from None
+
+    async def _send_request(self, body: Body) -> aiohttp.ClientResponse:
+        """Send again if the server closed the pooled connection before it answered.
+
+        llama.cpp closes a connection after each stream without announcing it, and any server can
+        close an idle one just as a request is sent.
+        """
+        send = partial(
+            self._session.post,
+            self._url,
+            data=body,
+            headers=self._headers,
+            # Meeting content goes to the configured address only.
+            allow_redirects=False,
+        )
+        for _ in range(_MAX_RESENDS):
+            with suppress(*_CLOSED_CONNECTION_ERRORS):
+                return await send()
+        return await send()
 
 
 def parse_retry_after(header: str) -> float | None:

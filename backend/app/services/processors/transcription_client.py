@@ -31,11 +31,10 @@ class TranscriptionClient:
     async def transcribe_audio(self, pcm: bytes, prompt: str = "") -> str:
         """Return the processor's raw text for 16 kHz mono 16-bit `pcm`."""
         # No `language` field: Whisper would translate any other language into it.
-        form = aiohttp.FormData(
-            {"model": self._settings.transcription_model, "response_format": "json"}
-        )
-        if prompt:
-            form.add_field("prompt", prompt)
+        # `prompt` is sent even when empty: after an aborted request, whisper.cpp would otherwise
+        # keep that request's prompt, which is another account's glossary.
+        model = self._settings.transcription_model
+        form = aiohttp.FormData({"model": model, "response_format": "json", "prompt": prompt})
         form.add_field("file", _encode_wav(pcm), filename="audio.wav", content_type="audio/wav")
         timeout_seconds = self._settings.transcription_timeout_seconds
         async with self._endpoint.post(form, timeout_seconds) as response:
