@@ -1,0 +1,1 @@
+"""The check-processors command, which tries the configured processors with sample input."""

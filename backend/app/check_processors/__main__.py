@@ -1,0 +1,5 @@
+import sys
+
+from app.check_processors.command import run_command
+
+sys.exit(run_command())
