@@ -1,6 +1,8 @@
 """Requests and response of POST /summary and POST /summary/translation."""
 
-from pydantic import Field, field_validator
+from typing import Annotated
+
+from pydantic import Field, StringConstraints, field_validator
 
 from app.schemas.base import CamelModel, Lang
 from app.schemas.glossary import Glossary
@@ -8,6 +10,9 @@ from app.schemas.translation import MAX_SEGMENT_TEXT_LENGTH
 
 MAX_SUMMARY_SEGMENTS = 20_000
 MAX_SUMMARY_TEXTS = 1000
+MAX_SUMMARY_TEXT_LENGTH = 2000
+
+SummaryText = Annotated[str, StringConstraints(max_length=MAX_SUMMARY_TEXT_LENGTH)]
 
 
 class SummarySegment(CamelModel):
@@ -16,15 +21,17 @@ class SummarySegment(CamelModel):
 
 
 class Topic(CamelModel):
-    title: str
-    points: list[str]
+    title: SummaryText
+    points: list[SummaryText]
     segment_index: int | None = Field(description="The segment where the topic starts.")
 
 
 class ActionItem(CamelModel):
-    text: str
-    owner: str | None = Field(description="Null unless it was said.")
-    due_date: str | None = Field(description="In the speaker's words; null unless it was said.")
+    text: SummaryText
+    owner: SummaryText | None = Field(description="Null unless it was said.")
+    due_date: SummaryText | None = Field(
+        description="In the speaker's words; null unless it was said."
+    )
     segment_index: int | None = Field(description="The segment where it was agreed.")
 
 
@@ -62,11 +69,8 @@ class SummaryTranslationRequest(CamelModel):
     @field_validator("summary")
     @classmethod
     def check_summary_size(cls, summary: SummaryContent) -> SummaryContent:
-        texts = summary.list_texts()
-        if len(texts) > MAX_SUMMARY_TEXTS:
+        if len(summary.list_texts()) > MAX_SUMMARY_TEXTS:
             raise ValueError(f"summary has more than {MAX_SUMMARY_TEXTS} texts")
-        if any(len(text) > MAX_SEGMENT_TEXT_LENGTH for text in texts):
-            raise ValueError(f"a text is longer than {MAX_SEGMENT_TEXT_LENGTH} characters")
         return summary
 
 

@@ -85,11 +85,14 @@ async def translate_items(
     """Translate `items` concurrently. An item that fails or times out gives ""."""
 
     async def translate_item(item: TranslationItem) -> str:
+        text = normalize_text(item.text)
+        if not text:
+            return ""
         try:
             async with asyncio.timeout(BATCH_TIMEOUT_SECONDS):
                 return await translate_text(
                     processors,
-                    normalize_text(item.text),
+                    text,
                     item.target_lang,
                     context=[normalize_text(item.context)],
                     glossary=glossary,

@@ -98,9 +98,9 @@ SCRIPT = (
     ScriptLine(
         "vi",
         Text(
-            "We agree to $3.95, and Lan will send the new quote tomorrow.",
-            "我们同意3.95美元，Lan明天会发送新的报价单。",
-            "Chúng tôi đồng ý giá 3,95 đô la, và Lan sẽ gửi báo giá mới vào ngày mai.",
+            "We agree to $3.95, and our sales team will send the new quote tomorrow.",
+            "我们同意3.95美元，销售部明天会发送新的报价单。",
+            "Chúng tôi đồng ý giá 3,95 đô la, và phòng kinh doanh sẽ gửi báo giá mới vào ngày mai.",
         ),
         _PRICE,
         Text(
@@ -110,7 +110,7 @@ SCRIPT = (
         ),
         ScriptedActionItem(
             Text("Send the new quote", "发送新的报价单", "Gửi báo giá mới"),
-            owner=Text("Lan", "Lan", "Lan"),
+            owner=Text("Sales team", "销售部", "Phòng kinh doanh"),
             due_date=Text("Tomorrow", "明天", "Ngày mai"),
         ),
     ),

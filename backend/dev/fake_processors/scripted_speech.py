@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass
+from itertools import cycle, islice
 
 import numpy as np
 
@@ -16,7 +17,9 @@ from dev.fake_processors.script import (
     Text,
 )
 
-_FINGERPRINT_BYTES = 1600
+_CHUNK_BYTES = SAMPLE_RATE * BYTES_PER_SAMPLE // 10
+# Requests for one utterance differ in their pre-roll, but overlap within this many chunks.
+_IDENTIFYING_CHUNKS = 13
 _LINE_DURATION_SECONDS = 4
 _MIN_PREFIX_TOKENS = 3
 _FRAME_SAMPLES = SAMPLE_RATE // 20
@@ -34,14 +37,21 @@ class ScriptedTranscriber:
     """Gives each new utterance the next line, and reveals it as the utterance's audio grows."""
 
     def __init__(self) -> None:
-        self._utterances: dict[int, _Utterance] = {}
+        self._lines = cycle(SCRIPT)
+        self._utterances_by_chunk_hash: dict[int, _Utterance] = {}
 
     def restart_script(self) -> None:
-        self._utterances.clear()
+        self._lines = cycle(SCRIPT)
+        self._utterances_by_chunk_hash.clear()
 
     def transcribe_audio(self, pcm: bytes) -> str:
-        next_line = SCRIPT[len(self._utterances) % len(SCRIPT)]
-        utterance = self._utterances.setdefault(_compute_fingerprint(pcm), _Utterance(next_line))
+        chunk_hashes = _hash_first_chunks(pcm)
+        if not chunk_hashes:
+            return ""
+        known_utterances = filter(None, map(self._utterances_by_chunk_hash.get, chunk_hashes))
+        utterance = next(known_utterances, None) or _Utterance(next(self._lines))
+        self._utterances_by_chunk_hash.update(dict.fromkeys(chunk_hashes, utterance))
+
         duration_seconds = len(pcm) / BYTES_PER_SAMPLE / SAMPLE_RATE
         ratio = 1 if _ends_in_pause(pcm) else duration_seconds / _LINE_DURATION_SECONDS
         utterance.revealed_ratio = max(utterance.revealed_ratio, ratio)
@@ -77,10 +87,10 @@ def _take_prefix(text: str, lang: Lang, ratio: float) -> str:
     return "".join(tokens[: max(_MIN_PREFIX_TOKENS, math.ceil(len(tokens) * ratio))])
 
 
-def _compute_fingerprint(pcm: bytes) -> int:
-    """Hash the first samples, reaching past digital silence, which all utterances can share."""
-    silence_bytes = len(pcm) - len(pcm.lstrip(b"\0"))
-    return hash(pcm[: silence_bytes + _FINGERPRINT_BYTES])
+def _hash_first_chunks(pcm: bytes) -> list[int]:
+    """Skip digital silence, which all utterances can share."""
+    chunks = (pcm[start : start + _CHUNK_BYTES] for start in range(0, len(pcm), _CHUNK_BYTES))
+    return [hash(chunk) for chunk in islice(filter(any, chunks), _IDENTIFYING_CHUNKS)]
 
 
 def _ends_in_pause(pcm: bytes) -> bool:

@@ -6,10 +6,21 @@ from typing import Annotated
 from pydantic import AfterValidator, ConfigDict
 
 from app.schemas.base import CamelModel
-from app.schemas.summary import ActionItem, SummaryContent, SummarySegment, Topic
+from app.schemas.summary import (
+    MAX_SUMMARY_TEXT_LENGTH,
+    ActionItem,
+    SummaryContent,
+    SummarySegment,
+    Topic,
+)
 from app.services.text.normalization import fold_text, normalize_text
 
-NormalizedText = Annotated[str, AfterValidator(normalize_text)]
+
+def _normalize_summary_text(text: str) -> str:
+    return normalize_text(text)[:MAX_SUMMARY_TEXT_LENGTH]
+
+
+NormalizedText = Annotated[str, AfterValidator(_normalize_summary_text)]
 
 
 class DraftModel(CamelModel):

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from app.schemas.base import Lang
 from app.schemas.glossary import GlossaryEntry
-from app.services.text.normalization import fold_text, split_sentences
+from app.services.text.normalization import fold_text, fold_texts, normalize_text, split_sentences
 
 # Whisper reads at most 224 tokens of a prompt, and some providers reject a longer one.
 MAX_RECOGNITION_HINT_BYTES = 600
@@ -27,20 +27,21 @@ def list_recognition_terms(glossary: Sequence[GlossaryEntry]) -> list[str]:
 
 
 def build_recognition_prompt(terms: Sequence[str]) -> str:
-    return f"{_HINT_LABEL}: {', '.join(terms)}." if terms else ""
+    return normalize_text(f"{_HINT_LABEL}: {', '.join(terms)}.") if terms else ""
 
 
 def remove_prompt_echo(text: str, terms: Sequence[str]) -> str:
     """Remove an echo of the recognition prompt from the start or the end of `text`."""
     if not terms:
         return text
+    folded_prompt_words = fold_texts([_HINT_LABEL, *terms])
     sentences = split_sentences(text)
+    folded_sentences = fold_texts(sentences)
     for index in range(len(sentences)):
-        head, tail = "".join(sentences[:index]), "".join(sentences[index:])
-        if _is_prompt_echo(tail, terms):
-            return head.strip()
+        if _is_echo("".join(folded_sentences[index:]), folded_prompt_words):
+            return "".join(sentences[:index]).strip()
     for index in reversed(range(1, len(sentences))):
-        if _is_prompt_echo("".join(sentences[:index]), terms):
+        if _is_echo("".join(folded_sentences[:index]), folded_prompt_words):
             return "".join(sentences[index:])
     return text
 
@@ -51,24 +52,27 @@ def find_translation_hints(
     """Map each glossary spelling in `text` to the form that it must have in `target_lang`."""
     if not glossary:
         return {}
-    folded_text = fold_text(text)
-    return {
+    hints = {
         spelling: getattr(entry.translations, target_lang) or entry.term
         for entry in glossary
         for spelling in _list_spellings(entry)
-        if fold_text(spelling) and fold_text(spelling) in folded_text
+    }
+    folded_text = fold_text(text)
+    return {
+        normalize_text(spelling): normalize_text(hints[spelling])
+        for spelling, folded_spelling in zip(hints, fold_texts(list(hints)), strict=True)
+        if folded_spelling and folded_spelling in folded_text
     }
 
 
-def _is_prompt_echo(text: str, terms: Sequence[str]) -> bool:
-    """Tell whether `text` is nothing but consecutive words of the prompt."""
-    folded_text, folded_label = fold_text(text), fold_text(_HINT_LABEL)
-    folded_terms = [fold_text(term) for term in terms]
-    if folded_text not in folded_label + "".join(folded_terms):
+def _is_echo(folded_text: str, folded_prompt_words: list[str]) -> bool:
+    """Tell whether the text is nothing but consecutive words of the prompt."""
+    label, *terms = folded_prompt_words
+    if folded_text not in "".join(folded_prompt_words):
         return False
-    if folded_text.startswith(folded_label):
+    if folded_text.startswith(label):
         return True
-    term_count = sum(term in folded_text for term in folded_terms)
+    term_count = sum(term in folded_text for term in terms)
     return term_count >= _MIN_ECHOED_TERMS or term_count == len(terms) > 1
 
 

@@ -12,22 +12,25 @@ import regex
 
 from app.schemas.base import Lang
 from app.services.text import vocabulary
+from app.services.text.fourth_language import is_fourth_language
 
 Candidate = Lang | Literal["other"]
 Scores = dict[Candidate, float]
 
-MARKER_WEIGHT = 2.0
-LIKELY_WEIGHT = 1.0
-HAN_WEIGHT = 0.6
-BORROWABLE_WEIGHT = 0.5
-NAME_WEIGHT = 0.01
+_MARKER_WEIGHT = 2.0
+_LIKELY_WEIGHT = 1.0
+_HAN_WEIGHT = 0.6
+_BORROWABLE_WEIGHT = 0.5
+# The first word is capitalised whether or not it is a name.
+_FIRST_WORD_WEIGHT = 0.25
+_NAME_WEIGHT = 0.001
 
-_TOKEN = regex.compile(
-    r"(?P<han>\p{Han})"
-    r"|(?P<latin>\p{Latin}+(?:'\p{Latin}+)?)"
-    r"|(?P<kana>[\p{Hiragana}\p{Katakana}])"
-    r"|(?P<other>[[\p{L}]--[\p{Han}\p{Latin}\p{Common}]]{2})"
-)
+_FREQUENT_WORDS = vocabulary.VIETNAMESE_MARKERS | vocabulary.AMBIGUOUS_ENGLISH_WORDS
+_LATIN_WORD = regex.compile(r"\p{Latin}+(?:'\p{Latin}+)?")
+_HAN = regex.compile(r"\p{Han}")
+_KANA = regex.compile(r"[\p{Hiragana}\p{Katakana}]")
+# μ and Ω appear in units.
+_OTHER_LETTER = regex.compile(r"[^\P{L}\p{Han}\p{Latin}\p{Common}μΩ]")
 
 
 def detect_language(text: str, source_lang: Lang, target_lang: Lang) -> Lang | None:
@@ -52,45 +55,75 @@ def is_wrong_language(text: str, expected_lang: Lang, terms: Iterable[str] = ())
         text = text.replace(term, " ")
     scores = _score_languages(text)
     best_score = max(scores.values(), default=0)
-    return best_score >= HAN_WEIGHT and best_score > scores.get(expected_lang, 0)
+    return best_score >= _HAN_WEIGHT and best_score > scores.get(expected_lang, 0)
 
 
 def is_clearly_language(text: str, expected_lang: Lang) -> bool:
     """Tell whether `text`, the start of a sentence, already shows that it is in `expected_lang`."""
     scores = _score_languages(text)
-    return scores.pop(expected_lang, 0) >= max(scores.values(), default=0) + MARKER_WEIGHT
+    return scores.pop(expected_lang, 0) >= max(scores.values(), default=0) + _MARKER_WEIGHT
 
 
 def _score_languages(text: str) -> Scores:
-    scores: Scores = defaultdict(float)
-    for token in _TOKEN.finditer(text.replace("’", "'")):
-        word = token.group()
-        if token.lastgroup == "han":
-            scores["zh"] += MARKER_WEIGHT if word in vocabulary.CHINESE_MARKERS else HAN_WEIGHT
-        elif token.lastgroup == "latin":
-            for language, weight in _score_latin_word(word).items():
-                scores[language] += weight
-        else:
-            scores["other"] += MARKER_WEIGHT if token.lastgroup == "kana" else HAN_WEIGHT
+    scores = _score_latin_words(_LATIN_WORD.findall(text.replace("’", "'")))
+    if not text.isascii():
+        for character in _HAN.findall(text):
+            is_marker = character in vocabulary.CHINESE_MARKERS
+            scores["zh"] += _MARKER_WEIGHT if is_marker else _HAN_WEIGHT
+        # Japanese also uses Han characters, so kana must outweigh them.
+        scores["other"] += len(_KANA.findall(text)) * 2 * _MARKER_WEIGHT
+        scores["other"] += len(_OTHER_LETTER.findall(text)) * _BORROWABLE_WEIGHT
     return scores
 
 
-def _score_latin_word(word: str) -> Scores:
-    lower_word = word.lower()
+def _score_latin_words(words: list[str]) -> Scores:
+    scores: Scores = defaultdict(float)
+    common_words = []
+    for index, word in enumerate(words):
+        lower_word = word.lower()
+        weights = _weigh_word(lower_word)
+        if word.islower() or lower_word in vocabulary.ENGLISH_MARKERS:
+            max_weight = _MARKER_WEIGHT
+        elif index > 0:
+            max_weight = _NAME_WEIGHT
+        else:
+            max_weight = _MARKER_WEIGHT if lower_word in _FREQUENT_WORDS else _FIRST_WORD_WEIGHT
+        for language, weight in weights.items():
+            scores[language] += min(weight, max_weight)
+        if max_weight > _NAME_WEIGHT and lower_word not in vocabulary.NEUTRAL_WORDS:
+            common_words.append(lower_word)
+
+    if _may_be_fourth_language(common_words) and is_fourth_language(" ".join(common_words)):
+        return defaultdict(float, {"other": sum(scores.values())})
+    return scores
+
+
+def _weigh_word(lower_word: str) -> Scores:
     if lower_word in vocabulary.ENGLISH_MARKERS:
-        return {"en": MARKER_WEIGHT}
+        return {"en": _MARKER_WEIGHT}
     if lower_word in vocabulary.VIETNAMESE_MARKERS:
-        return {"vi": MARKER_WEIGHT}
+        return {"vi": _MARKER_WEIGHT}
     if lower_word in vocabulary.AMBIGUOUS_ENGLISH_WORDS:
-        return {"en": LIKELY_WEIGHT, "vi": BORROWABLE_WEIGHT}
+        return {"en": _LIKELY_WEIGHT, "vi": _BORROWABLE_WEIGHT}
     if lower_word in vocabulary.NEUTRAL_WORDS:
-        return {"en": NAME_WEIGHT, "vi": NAME_WEIGHT}
+        return {"en": _NAME_WEIGHT, "vi": _NAME_WEIGHT}
     if not vocabulary.is_vietnamese_syllable(lower_word):
-        scores: Scores = {"en": BORROWABLE_WEIGHT}
-    elif vocabulary.has_vietnamese_only_spelling(lower_word):
-        scores = {"vi": MARKER_WEIGHT}
-    elif word.isascii():
-        scores = {"en": BORROWABLE_WEIGHT, "vi": BORROWABLE_WEIGHT}
-    else:
-        scores = {"vi": LIKELY_WEIGHT}
-    return scores if word.islower() else dict.fromkeys(scores, NAME_WEIGHT)
+        return {"en": _BORROWABLE_WEIGHT}
+    if vocabulary.has_vietnamese_only_spelling(lower_word):
+        return {"vi": _MARKER_WEIGHT}
+    if lower_word.isascii():
+        return {"en": _BORROWABLE_WEIGHT, "vi": _BORROWABLE_WEIGHT}
+    return {"vi": _LIKELY_WEIGHT}
+
+
+def _may_be_fourth_language(lower_words: list[str]) -> bool:
+    """Tell whether there are enough words to judge, and too few English or Vietnamese ones."""
+    word_count = len(lower_words)
+    marker_count = sum(word in vocabulary.ENGLISH_MARKERS for word in lower_words)
+    ambiguous_count = sum(word in vocabulary.AMBIGUOUS_ENGLISH_WORDS for word in lower_words)
+    return (
+        word_count > 1
+        and marker_count < word_count / 3
+        and marker_count + ambiguous_count < word_count / 2
+        and sum(map(vocabulary.is_vietnamese_syllable, lower_words)) <= word_count * 2 / 3
+    )

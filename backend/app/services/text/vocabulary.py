@@ -11,7 +11,7 @@ def _parse_words(words: str) -> frozenset[str]:
 # Function words and stock replies. Speakers borrow nouns and verbs from other languages, but
 # rarely these, so they show the language of the sentence.
 CHINESE_MARKERS = frozenset(
-    "的了是吗我你您他她它这那哪不在有个们一吧呢啊嗯和就也都很可要请把对好没给还么谢行说"
+    "的了是吗我你您他她它这那哪不在有个们一吧呢啊嗯和就也都很可要请把对好没给还么谢行说用发到会能做"
 )
 
 ENGLISH_MARKERS = _parse_words("""
@@ -20,7 +20,7 @@ ENGLISH_MARKERS = _parse_words("""
     what what's which who when where why how is are was were been being has have had does did
     don't doesn't didn't isn't aren't wasn't can't won't will would could should shall must might
     and but or if because of for from with without at by about into over after before until
-    not yes yeah yep nope please thanks thank sorry hello welcome goodbye sure right good great
+    not yes bye yeah yep nope please thanks thank sorry hello welcome goodbye sure right good great
     fine correct exactly agreed understood done maybe perfect absolutely just very too also only
     all any some more much many next last now today tomorrow yesterday again let let's ask said
     need want know think see get got send wait one two three four five six seven eight nine
@@ -35,7 +35,7 @@ AMBIGUOUS_ENGLISH_WORDS = _parse_words(
 VIETNAMESE_MARKERS = _parse_words("""
     anh em tôi chị mình bạn chúng là của và có không được rồi vâng dạ ừ ạ nhé nha này đó đây thì
     cho với cũng đã sẽ đang chưa cảm cám ơn xin chào lỗi đúng tốt vậy sao gì khi nghe nhanh xong
-    hai trăm nghìn
+    hôm nay bên giá hàng gửi một hai bốn năm sáu bảy tám chín mười trăm nghìn triệu
 """)
 
 # Written the same way in all three languages.
