@@ -16,7 +16,7 @@ function createPlatformProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     testMatch: ['<rootDir>/**/*.test.ts?(x)'],
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/integration/'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(checks|integration)/'],
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   };
 }

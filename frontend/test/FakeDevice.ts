@@ -27,6 +27,8 @@ export class FakeDevice implements Device {
     this.announcements.push(text);
   }
 
+  focusScreenReader(): void {}
+
   keepScreenAwake(): Unsubscribe {
     this.keepAwakeCount += 1;
     return () => {

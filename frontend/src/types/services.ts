@@ -1,5 +1,7 @@
 /** What the app needs from the phone. An entry point passes an implementation to `<App>`. */
 
+import type { HostInstance } from 'react-native';
+
 export type Unsubscribe = () => void;
 
 /** The subset of AsyncStorage that the repositories use. */
@@ -132,6 +134,7 @@ export interface Device {
   vibrate(): void;
   /** Queues `text` for the screen reader. */
   announce(text: string): void;
+  focusScreenReader(view: HostInstance): void;
   keepScreenAwake(): Unsubscribe;
   openSystemSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
