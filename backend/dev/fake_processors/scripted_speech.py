@@ -7,6 +7,7 @@ from itertools import cycle, islice
 import numpy as np
 
 from app.schemas.base import Lang
+from app.services.live.segmenter import PRE_ROLL_CHUNKS
 from app.services.processors.transcription_client import BYTES_PER_SAMPLE, SAMPLE_RATE
 from dev.fake_processors.script import (
     SCRIPT,
@@ -19,7 +20,7 @@ from dev.fake_processors.script import (
 
 _CHUNK_BYTES = SAMPLE_RATE * BYTES_PER_SAMPLE // 10
 # Requests for one utterance differ in their pre-roll, but overlap within this many chunks.
-_IDENTIFYING_CHUNKS = 13
+_IDENTIFYING_CHUNKS = PRE_ROLL_CHUNKS + 1
 _LINE_DURATION_SECONDS = 4
 _MIN_PREFIX_TOKENS = 3
 _FRAME_SAMPLES = SAMPLE_RATE // 20

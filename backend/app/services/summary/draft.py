@@ -17,7 +17,11 @@ from app.services.text.normalization import fold_text, normalize_text
 
 
 def _normalize_summary_text(text: str) -> str:
-    return normalize_text(text)[:MAX_SUMMARY_TEXT_LENGTH]
+    text = normalize_text(text)
+    # Not a max_length constraint, which some providers reject in a strict schema.
+    if len(text) > MAX_SUMMARY_TEXT_LENGTH:
+        raise ValueError(f"text is longer than {MAX_SUMMARY_TEXT_LENGTH} characters")
+    return text
 
 
 NormalizedText = Annotated[str, AfterValidator(_normalize_summary_text)]

@@ -102,7 +102,7 @@ async def test_rate_limited_request_is_retried(stub, stub_processors):
 
 
 async def test_notes_that_never_shrink_fail(stub, stub_processors):
-    stub.queue_completion(build_draft([build_topic(points=["We agree. " * 500])]))
+    stub.queue_completion(build_draft([build_topic(points=["We agree."] * 500)]))
     with pytest.raises(InvalidOutputError, match="merging left"):
         await generate_summary(stub_processors, build_request(*LONG_MEETING[:300]))
 
@@ -111,6 +111,12 @@ async def test_notes_that_never_shrink_fail(stub, stub_processors):
 async def test_invalid_output_fails(stub, stub_processors, answer):
     stub.queue_completion(answer)
     with pytest.raises(InvalidOutputError):
+        await generate_summary(stub_processors, build_request("Hello."))
+
+
+async def test_oversized_point_fails(stub, stub_processors):
+    stub.queue_completion(build_draft([build_topic(points=["We agree. " * 500])]))
+    with pytest.raises(InvalidOutputError, match="not a valid Draft"):
         await generate_summary(stub_processors, build_request("Hello."))
 
 
