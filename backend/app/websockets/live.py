@@ -2,7 +2,7 @@
 
 import logging
 from collections.abc import AsyncIterator
-from contextlib import aclosing, asynccontextmanager
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, FastAPI, WebSocket, WebSocketDisconnect, status
@@ -11,7 +11,7 @@ from app.core.errors import ApiError
 from app.dependencies import LimiterDep, OptionalAccount
 from app.schemas.errors import ErrorCode
 from app.schemas.live import AudioMessage, ClientMessage, StartMessage
-from app.services.live.audio_meter import AudioMeter
+from app.services.live.audio_meter import AudioMeter, open_audio_meter
 from app.services.live.failures import ProcessorUnavailableError
 from app.services.live.partial_limits import PartialCooldown
 from app.services.live.pipeline import InvalidMessageError, LiveServices, Pipeline
@@ -52,7 +52,10 @@ async def hold_live_connection(
     websocket: WebSocket, account: OptionalAccount, limiter: LimiterDep, services: LiveServicesDep
 ) -> None:
     # A client sees a close code only on an accepted socket.
-    await websocket.accept()
+    try:
+        await websocket.accept()
+    except OSError:
+        return  # The client left during the handshake.
     socket = LiveSocket(websocket, services.settings.live_send_timeout_seconds)
     if account is None:
         await socket.close(WS_4401_TOKEN_REJECTED, ErrorCode.INVALID_TOKEN)
@@ -60,10 +63,7 @@ async def hold_live_connection(
 
     code, reason = status.WS_1000_NORMAL_CLOSURE, ""
     try:
-        async with (
-            limiter.hold_connection(account),
-            aclosing(AudioMeter(limiter, account)) as meter,
-        ):
+        async with limiter.hold_connection(account), open_audio_meter(limiter, account) as meter:
             await relay_meeting(socket, services, meter)
     except* (WebSocketDisconnect, TimeoutError):
         code, reason = status.WS_1001_GOING_AWAY, "timeout"

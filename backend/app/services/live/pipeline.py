@@ -6,7 +6,7 @@ chunk -> VoiceActivityDetector -> Segmenter -> Utterance -> Sequencer -> segment
 import asyncio
 import time
 from collections import deque
-from collections.abc import AsyncIterable
+from collections.abc import AsyncIterable, Callable
 from dataclasses import dataclass
 from itertools import count
 
@@ -44,6 +44,7 @@ class LiveServices:
     processors: Processors
     voice_activity_model: InferenceSession
     cooldown: PartialCooldown
+    clock: Callable[[], float] = time.monotonic
 
 
 @dataclass(frozen=True)
@@ -110,7 +111,7 @@ class Pipeline:
         if message.seq > self._last_seq + 1:
             self._close_run()
         self._last_seq = message.seq
-        self._backlog_detector.record_chunk(time.monotonic())
+        self._backlog_detector.record_chunk(self._services.clock())
         run = self._run = self._run or AudioRun(
             VoiceActivityDetector(self._services.voice_activity_model, message.seq),
             Segmenter(self._services.settings, message.seq),
