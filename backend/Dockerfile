@@ -5,6 +5,8 @@ RUN pip install --no-cache-dir "pdm>=2.30,<3"
 WORKDIR /srv/tolka
 COPY pyproject.toml pdm.lock ./
 RUN python -m venv --without-pip .venv && pdm sync --prod --venv in-project
+# The server's user cannot write bytecode, and compiling at each start takes seconds.
+RUN python -m compileall -q .venv/lib
 
 FROM python:3.11-slim
 RUN useradd --system --uid 10001 tolka

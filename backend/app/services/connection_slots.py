@@ -18,6 +18,8 @@ from app.services.sessions import SignedInAccount
 RENEWAL_INTERVAL_SECONDS = 10.0
 # The slots of a crashed process are free after this time.
 LEASE_SECONDS = 30
+# A new socket makes two Redis calls, and the app reconnects after 5 s without a message.
+LIVE_REDIS_TIMEOUT_SECONDS = 2.0
 
 logger = logging.getLogger(__name__)
 
@@ -72,8 +74,7 @@ class ConnectionSlots:
                 raise self._build_limit_error() from None
             raise
         finally:
-            with suppress(RedisError):  # The lease then expires by itself.
-                await self._redis.zrem(key, slot.encode())
+            await self._release_lease(key, slot)
 
     async def _renew_until_evicted(self, key: str, slot: Slot, eviction: asyncio.Timeout) -> None:
         while True:
@@ -101,10 +102,18 @@ class ConnectionSlots:
             return True
 
         try:
-            return bool(await self._redis.transaction(update_leases, key, value_from_callable=True))
-        except RedisError as error:
-            logger.warning("Connection limit not checked: %s", error)
+            async with asyncio.timeout(LIVE_REDIS_TIMEOUT_SECONDS):
+                return bool(
+                    await self._redis.transaction(update_leases, key, value_from_callable=True)
+                )
+        except (RedisError, TimeoutError) as error:
+            logger.warning("Connection limit not checked: %r", error)
             return True
+
+    async def _release_lease(self, key: str, slot: Slot) -> None:
+        with suppress(RedisError, TimeoutError):  # The lease then expires by itself.
+            async with asyncio.timeout(LIVE_REDIS_TIMEOUT_SECONDS):
+                await self._redis.zrem(key, slot.encode())
 
     def _build_limit_error(self) -> ApiError:
         return ApiError(

@@ -4,6 +4,7 @@ Each limit counts in a fixed window that starts at its first use. A method raise
 the limit's code when the limit is exceeded.
 """
 
+import asyncio
 import logging
 import math
 import time
@@ -20,7 +21,7 @@ from app.core.config import Settings
 from app.core.digests import compute_digest
 from app.core.errors import ApiError
 from app.schemas.errors import ErrorCode
-from app.services.connection_slots import ConnectionSlots
+from app.services.connection_slots import LIVE_REDIS_TIMEOUT_SECONDS, ConnectionSlots
 from app.services.sessions import SignedInAccount
 
 MILLISECONDS_PER_HOUR = 3_600_000
@@ -80,13 +81,14 @@ class Limiter:
             self._settings.server_audio_hours_per_day * MILLISECONDS_PER_HOUR
         )
         try:
-            # The account comes first, so that its refused audio does not count for the server.
-            await self._consume(
-                ErrorCode.ACCOUNT_AUDIO_LIMIT, account_limit, str(account.uid), cost
-            )
-            await self._consume(ErrorCode.SERVER_AUDIO_LIMIT, server_limit, "server", cost)
-        except RedisError as error:
-            logger.warning("Audio limits not checked: %s", error)
+            async with asyncio.timeout(LIVE_REDIS_TIMEOUT_SECONDS):
+                # The account comes first, so that its refused audio does not count for the server.
+                await self._consume(
+                    ErrorCode.ACCOUNT_AUDIO_LIMIT, account_limit, str(account.uid), cost
+                )
+                await self._consume(ErrorCode.SERVER_AUDIO_LIMIT, server_limit, "server", cost)
+        except (RedisError, TimeoutError) as error:
+            logger.warning("Audio limits not checked: %r", error)
 
     @asynccontextmanager
     async def hold_connection(self, account: SignedInAccount) -> AsyncIterator[None]:

@@ -7,10 +7,10 @@ from concurrent.futures import ThreadPoolExecutor
 from pwdlib import PasswordHash
 from pwdlib.hashers.argon2 import Argon2Hasher
 
-# One thread with one lane: a burst of logins queues here, using at most one core and 64 MiB,
-# and never occupies the event loop's default executor.
+# A burst of logins queues here, using at most one core and no thread of the default executor.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password-hash")
-_hasher = PasswordHash([Argon2Hasher(parallelism=1)])
+# OWASP's Argon2id parameters. pwdlib's default of 4 lanes would occupy 4 cores.
+_hasher = PasswordHash([Argon2Hasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)])
 
 
 async def hash_password(password: str) -> str:

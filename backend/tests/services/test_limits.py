@@ -1,9 +1,11 @@
+import socket
 from uuid import uuid4
 
 import pytest
 from redis.asyncio import Redis
 
 from app.core.errors import ApiError
+from app.services import connection_slots, limits
 from app.services.limits import Limiter
 from app.services.sessions import SignedInAccount
 
@@ -101,3 +103,19 @@ async def test_meeting_continues_uncounted_without_redis(settings, account, clos
             await limiter.consume_audio(account, 5)
 
     assert "Audio limits not checked" in caplog.text
+
+
+async def test_meeting_continues_uncounted_when_redis_stalls(
+    settings, account, caplog, monkeypatch
+):
+    for module in (limits, connection_slots):
+        monkeypatch.setattr(module, "LIVE_REDIS_TIMEOUT_SECONDS", 0.01)
+
+    with socket.create_server(("127.0.0.1", 0)) as silent_server:
+        host, port = silent_server.getsockname()
+        async with (
+            Redis(host=host, port=port, socket_timeout=None) as redis,
+            Limiter(settings, redis).hold_connection(account),
+        ):
+            assert "Audio limits not checked" in caplog.text
+            assert "Connection limit not checked" in caplog.text
