@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useCommand } from '../../hooks/useCommand';
-import { useLastDefined } from '../../hooks/useLastDefined';
 import { deleteMeeting } from '../../store/meetings/thunks';
 import type { Meeting } from '../../types/meeting';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -25,11 +24,10 @@ export function DeleteMeetingDialog({
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const { run, isRunning, errorMessage, clearError } = useCommand();
-  const title = useLastDefined(meeting?.title);
+  if (!meeting) return null;
 
   const confirmDeletion = (): Promise<void> =>
     run(async () => {
-      if (!meeting) return;
       await dispatch(deleteMeeting(meeting.id));
       device.playHaptic('warning');
       onClose();
@@ -38,9 +36,9 @@ export function DeleteMeetingDialog({
 
   return (
     <ConfirmDialog
-      isVisible={meeting !== null}
+      isVisible
       title={t('meetings.deletion.title')}
-      message={t('meetings.deletion.message', { title })}
+      message={t('meetings.deletion.message', { title: meeting.title })}
       confirmLabel={t('common.delete')}
       isDestructive
       isBusy={isRunning}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useCommand } from '../../hooks/useCommand';
-import { useLastDefined } from '../../hooks/useLastDefined';
 import { deleteGlossaryEntry } from '../../store/profile/thunks';
 import type { GlossaryEntry } from '../../types/profile';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -20,11 +19,10 @@ export function DeleteTermDialog({ entry, onClose }: DeleteTermDialogProps): Rea
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const { run, isRunning, errorMessage, clearError } = useCommand();
-  const term = useLastDefined(entry?.term);
+  if (!entry) return null;
 
   const confirmDeletion = (): Promise<void> =>
     run(async () => {
-      if (!entry) return;
       await dispatch(deleteGlossaryEntry(entry.id));
       device.playHaptic('warning');
       onClose();
@@ -32,9 +30,9 @@ export function DeleteTermDialog({ entry, onClose }: DeleteTermDialogProps): Rea
 
   return (
     <ConfirmDialog
-      isVisible={entry !== null}
+      isVisible
       title={t('settings.glossary.deleteTitle')}
-      message={t('settings.glossary.deleteMessage', { term })}
+      message={t('settings.glossary.deleteMessage', { term: entry.term })}
       confirmLabel={t('common.delete')}
       isDestructive
       isBusy={isRunning}
