@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -33,29 +32,14 @@ interface AppProps {
 }
 
 export function App({ services, store }: AppProps): ReactNode {
-  const theme = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const paperTheme = useMemo(
-    () => createPaperTheme(theme, isMotionReduced),
-    [theme, isMotionReduced],
-  );
-
-  // PaperProvider hosts the dialogs and sheets, so every context that they use is above it.
+  const { colors } = useTheme();
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
           <SafeAreaProvider>
             <StatusBar style="auto" />
-            <ErrorBoundary>
-              <ToastProvider>
-                <OverlayProvider>
-                  <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                    <AppContent />
-                  </PaperProvider>
-                </OverlayProvider>
-              </ToastProvider>
-            </ErrorBoundary>
+            <AppContent />
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </StoreProvider>
@@ -65,10 +49,12 @@ export function App({ services, store }: AppProps): ReactNode {
 
 /** Keeps the splash screen up until the first screen can be drawn in its font and language. */
 function AppContent(): ReactNode {
+  const theme = useTheme();
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const authStatus = useAppSelector(selectAuthStatus);
   const readerLang = useAppSelector(selectReaderLang);
-  // The system font is better than an app that never opens.
+  // If a font fails to load, the app opens in the system font.
   const isReady = (areFontsLoaded || fontError !== null) && authStatus !== 'loading';
 
   useLayoutEffect(() => void i18n.changeLanguage(readerLang), [readerLang]);
@@ -77,5 +63,18 @@ function AppContent(): ReactNode {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  return isReady ? <RootNavigator isSignedIn={authStatus === 'signedIn'} /> : null;
+  if (!isReady) return null;
+
+  // PaperProvider hosts the dialogs and sheets, so every context that they use is above it.
+  return (
+    <ErrorBoundary>
+      <ToastProvider>
+        <OverlayProvider>
+          <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+            <RootNavigator isSignedIn={authStatus === 'signedIn'} />
+          </PaperProvider>
+        </OverlayProvider>
+      </ToastProvider>
+    </ErrorBoundary>
+  );
 }

@@ -22,16 +22,15 @@ export function useHasOpenOverlay(): boolean {
   return use(OverlayIdsContext).length > 0;
 }
 
-/** Registers an overlay while `isOpen`, and returns whether it is the topmost one. */
-export function useOverlayRegistration(isOpen: boolean): boolean {
+/** Registers an overlay while it is mounted, and returns whether it is the topmost one. */
+export function useOverlayRegistration(): boolean {
   const overlayId = useId();
   const updateOverlayIds = use(UpdateOverlayIdsContext);
 
   useEffect(() => {
-    if (!isOpen) return;
     updateOverlayIds((ids) => [...ids, overlayId]);
     return () => updateOverlayIds((ids) => ids.filter((id) => id !== overlayId));
-  }, [isOpen, overlayId, updateOverlayIds]);
+  }, [overlayId, updateOverlayIds]);
 
   return use(OverlayIdsContext).at(-1) === overlayId;
 }

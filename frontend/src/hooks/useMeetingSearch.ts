@@ -33,8 +33,17 @@ export function useMeetingSearch(query: string, isActive: boolean): MeetingSearc
     const updateSearch = (changes: Partial<SearchState>): void => {
       if (!controller.signal.aborted) setSearch({ ...INITIAL_STATE, query, ...changes });
     };
+    const showProgress = (results: MeetingSearchResult[]): void => {
+      if (controller.signal.aborted) return;
+      // A repeated search keeps its complete results, and so the scroll position, until it ends.
+      setSearch((current) =>
+        current.isComplete && current.query === query
+          ? current
+          : { ...INITIAL_STATE, query, results },
+      );
+    };
     const timer = setTimeout(() => {
-      dispatch(searchMeetings(query, controller.signal, (results) => updateSearch({ results })))
+      dispatch(searchMeetings(query, controller.signal, showProgress))
         .then((results) => updateSearch({ results, isComplete: true }))
         .catch((error: unknown) => updateSearch({ errorCode: getErrorCode(error) }));
     }, DEBOUNCE_MS);

@@ -13,7 +13,7 @@ import { SettingsScreen } from '../screens/main/SettingsScreen';
 import type { MainTabParamList } from './types';
 
 const Tab = createBottomTabNavigator<MainTabParamList>();
-const TAB_BAR_HEIGHT = 62;
+const TAB_BAR_HEIGHT = 58;
 
 export function MainTabNavigator(): ReactNode {
   const { t } = useTranslation();

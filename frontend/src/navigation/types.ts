@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 export type MainTabParamList = {
@@ -29,3 +30,10 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreen
   RootStackParamList,
   Name
 >;
+
+export type TabScreenProps<Name extends keyof MainTabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<MainTabParamList, Name>,
+  RootScreenProps<'Tabs'>
+>;
+
+export type MeetingDetailParams = RootStackParamList['MeetingDetail'];

@@ -8,12 +8,11 @@ const PAPER_FONTS = configureFonts({
   config: { ...BRAND_FONTS.regular, fontWeight: '400', letterSpacing: 0 },
 });
 
-export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boolean): MD3Theme {
+export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
     fonts: PAPER_FONTS,
-    animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
       ...baseTheme.colors,
       primary: colors.primary,

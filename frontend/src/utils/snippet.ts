@@ -1,5 +1,5 @@
-/** Short enough that the match stays within two lines, also in Chinese on a narrow phone. */
-const MAX_LEAD_LENGTH = 20;
+/** Short enough that the match starts within two lines, also in Chinese on a narrow phone. */
+const MAX_LEAD_LENGTH = 30;
 
 /** Removes the start of `text`, at a word boundary if it has one, so that `matchStart` is near. */
 export function trimBeforeMatch(text: string, matchStart: number): string {

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Theme } from '../../styles/theme';
+import { SYSTEM_FONTS } from '../../styles/typography';
 import { useStyles, useTheme } from '../../styles/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -107,6 +108,7 @@ const createStyles = ({ radii, spacing, touchTarget }: Theme) =>
       paddingHorizontal: spacing.sm,
       borderRadius: radii.input,
     },
-    detail: { fontVariant: ['tabular-nums'] },
+    // Be Vietnam Pro has no tabular figures.
+    detail: { ...SYSTEM_FONTS.medium, fontVariant: ['tabular-nums'] },
     dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   });

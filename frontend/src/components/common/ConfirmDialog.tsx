@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOverlayRegistration } from '../../contexts/OverlayContext';
 import type { Theme } from '../../styles/theme';
-import { useStyles } from '../../styles/useTheme';
+import { useStyles, useTheme } from '../../styles/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { InlineMessage } from './InlineMessage';
+import { Overlay } from './Overlay';
 import { OverlayHeading } from './OverlayHeading';
 
-interface ConfirmDialogProps {
-  isVisible: boolean;
+interface DialogProps {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -23,12 +23,27 @@ interface ConfirmDialogProps {
   error?: string | null;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Shown beneath the message; a text field stays above the keyboard. */
+  /** Shown beneath the message. Text fields belong in a BottomSheet, which avoids the keyboard. */
   children?: ReactNode;
 }
 
 export function ConfirmDialog({
   isVisible,
+  ...dialogProps
+}: DialogProps & { isVisible: boolean }): ReactNode {
+  if (!isVisible) return null;
+
+  const cancelUnlessBusy = (): void => {
+    if (!dialogProps.isBusy) dialogProps.onCancel();
+  };
+  return (
+    <Overlay onClose={cancelUnlessBusy}>
+      <Dialog {...dialogProps} onCancel={cancelUnlessBusy} />
+    </Overlay>
+  );
+}
+
+function Dialog({
   title,
   message,
   confirmLabel,
@@ -39,68 +54,60 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   children,
-}: ConfirmDialogProps): ReactNode {
+}: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const isTopmost = useOverlayRegistration(isVisible);
+  const { durations } = useTheme();
+  const insets = useSafeAreaInsets();
 
   return (
-    <Portal>
-      <KeyboardAvoidingView aria-hidden={!isTopmost} behavior="padding" style={styles.layer}>
-        <View style={styles.layer}>
-          <Modal
-            visible={isVisible}
-            dismissable={!isBusy}
-            onDismiss={isBusy ? undefined : onCancel}
-            overlayAccessibilityLabel={t('common.close')}
-            style={styles.placement}
-            contentContainerStyle={styles.surface}
-          >
-            <View role="dialog" aria-label={title} style={styles.dialog}>
-              <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
-                <OverlayHeading variant="heading" weight="bold">
-                  {title}
-                </OverlayHeading>
-                {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-                {children}
-                {error ? <InlineMessage message={error} /> : null}
-              </ScrollView>
-              <View style={styles.actions}>
-                <Button
-                  variant="secondary"
-                  label={cancelLabel ?? t('common.cancel')}
-                  isDisabled={isBusy}
-                  onPress={onCancel}
-                  style={styles.action}
-                />
-                <Button
-                  variant={isDestructive ? 'danger' : 'primary'}
-                  label={confirmLabel}
-                  isLoading={isBusy}
-                  onPress={onConfirm}
-                  style={styles.action}
-                />
-              </View>
-            </View>
-          </Modal>
+    <Animated.View
+      entering={FadeIn.duration(durations.fast)}
+      exiting={FadeOut.duration(durations.fast)}
+      style={[styles.placement, { marginTop: insets.top, marginBottom: insets.bottom }]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
+      <View role="dialog" style={styles.dialog}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+          <OverlayHeading variant="heading" weight="bold">
+            {title}
+          </OverlayHeading>
+          {error ? <InlineMessage message={error} /> : null}
+          {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+          {children}
+        </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            isDisabled={isBusy}
+            onPress={onCancel}
+            style={styles.action}
+          />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            isLoading={isBusy}
+            onPress={onConfirm}
+            style={styles.action}
+          />
         </View>
-      </KeyboardAvoidingView>
-    </Portal>
+      </View>
+    </Animated.View>
   );
 }
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    layer: { flex: 1, pointerEvents: 'box-none' },
-    placement: { alignItems: 'center', padding: spacing.lg },
-    surface: {
+    placement: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+    dialog: {
+      flexShrink: 1,
       width: '100%',
       maxWidth: 360,
-      maxHeight: '100%',
       borderRadius: radii.sheet,
       backgroundColor: colors.card,
+      overflow: 'hidden',
     },
-    dialog: { flexShrink: 1 },
     body: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
     // Labels that do not fit side by side stack, with the confirming button on top.
     actions: {

@@ -45,5 +45,5 @@ const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.sm },
     icon: { marginTop: 1 },
-    message: { flex: 1 },
+    message: { flexShrink: 1 },
   });

@@ -1,7 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -10,7 +9,12 @@ import {
   View,
 } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -20,9 +24,8 @@ import { IconButton } from './IconButton';
 import { OverlayHeading } from './OverlayHeading';
 
 export interface SheetPanelProps {
-  title: string;
-  /** Takes the title's position; `children` then show the title. */
-  headerContent?: ReactNode;
+  /** With an element here, `children` must contain the OverlayHeading. */
+  title: string | ReactElement;
   onClose: () => void;
   children: ReactNode;
   /** Stays in view beneath the scrolling content, and above the keyboard. */
@@ -35,13 +38,7 @@ const CLOSE_VELOCITY = 800;
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 520;
 
 /** The panel of a sheet, at the bottom of its parent. A tap above it or a downward drag closes it. */
-export function SheetPanel({
-  title,
-  headerContent,
-  onClose,
-  children,
-  footer,
-}: SheetPanelProps): ReactNode {
+export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { durations, spacing } = useTheme();
@@ -52,17 +49,17 @@ export function SheetPanel({
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
-  useEffect(() => Keyboard.dismiss, []);
-
   const dragGesture = usePanGesture({
     activeOffsetY: 8,
     onUpdate: ({ translationY }) => {
       dragOffset.set(Math.max(0, translationY));
     },
     onDeactivate: ({ translationY, velocityY }) => {
-      if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) scheduleOnRN(onClose);
-      // Also after `onClose`, which may ask for confirmation and leave the sheet open.
-      dragOffset.set(withTiming(0, { duration: durations.slow }));
+      const isClosing = translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY;
+      if (isClosing) scheduleOnRN(onClose);
+      // `onClose` may ask for confirmation and leave the sheet open, so the panel always returns.
+      const returnDelayMs = isClosing ? durations.slow : 0;
+      dragOffset.set(withDelay(returnDelayMs, withTiming(0, { duration: durations.normal })));
     },
   });
 
@@ -81,7 +78,6 @@ export function SheetPanel({
       />
       <Animated.View
         role="dialog"
-        aria-label={title}
         onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, dragStyle]}
       >
@@ -90,7 +86,7 @@ export function SheetPanel({
             <View style={styles.handle} />
             <View style={styles.header}>
               <View style={styles.title}>
-                {headerContent ?? <OverlayHeading>{title}</OverlayHeading>}
+                {typeof title === 'string' ? <OverlayHeading>{title}</OverlayHeading> : title}
               </View>
               <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
             </View>
@@ -136,5 +132,5 @@ const createStyles = ({ colors, maxContentWidth, radii, spacing }: Theme) =>
     },
     title: { flex: 1 },
     content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+    footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
   });

@@ -48,6 +48,7 @@ export function TextField({
         {icon && <Icon name={icon} color="textMuted" style={styles.icon} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}

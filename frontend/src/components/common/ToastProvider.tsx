@@ -1,54 +1,72 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { ToastContext } from '../../contexts/ToastContext';
 import type { Theme } from '../../styles/theme';
-import { useStyles } from '../../styles/useTheme';
+import { useStyles, useTheme } from '../../styles/useTheme';
 import { AppText } from './AppText';
 
 const TOAST_DURATION_MS = 3500;
-/** Clears the tallest bar that a screen has at its bottom edge. */
-const BOTTOM_OFFSET = 140;
 
+/** Shows a short message at the top of the screen, where the keyboard cannot cover it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles(createStyles);
+  const { durations, spacing } = useTheme();
+  const insets = useSafeAreaInsets();
   const { device } = useServices();
-  const [toast, setToast] = useState({ id: 0, message: '', isVisible: false });
+  // An object, so that repeating a message restarts the timer.
+  const [toast, setToast] = useState<{ message: string } | null>(null);
+  const showToast = useCallback((message: string) => setToast({ message }), []);
 
-  const showToast = useCallback(
-    (message: string) => {
-      setToast(({ id }) => ({ id: id + 1, message, isVisible: true }));
-      device.announce(message);
-    },
-    [device],
-  );
+  useEffect(() => {
+    if (!toast) return;
+    device.announce(toast.message);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [device, toast]);
 
   return (
     <ToastContext value={showToast}>
       {children}
-      <Snackbar
-        // A new key restarts the timer when one toast replaces another.
-        key={toast.id}
-        visible={toast.isVisible}
-        duration={TOAST_DURATION_MS}
-        onDismiss={() => setToast((current) => ({ ...current, isVisible: false }))}
-        accessibilityLiveRegion="none"
-        pointerEvents="none"
-        wrapperStyle={styles.placement}
-        style={styles.toast}
-      >
-        <AppText role="alert" variant="label" weight="medium" color="background">
-          {toast.message}
-        </AppText>
-      </Snackbar>
+      {toast && (
+        <Animated.View
+          entering={FadeInUp.duration(durations.normal)}
+          exiting={FadeOut.duration(durations.fast)}
+          style={[styles.placement, { top: insets.top + spacing.sm }]}
+        >
+          <AppText
+            role="alert"
+            variant="label"
+            weight="medium"
+            color="background"
+            align="center"
+            style={styles.toast}
+          >
+            {toast.message}
+          </AppText>
+        </Animated.View>
+      )}
     </ToastContext>
   );
 }
 
-const createStyles = ({ radii, spacing }: Theme) =>
+const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    placement: { bottom: BOTTOM_OFFSET },
-    toast: { marginHorizontal: spacing.lg, borderRadius: radii.button },
+    placement: {
+      position: 'absolute',
+      left: spacing.lg,
+      right: spacing.lg,
+      alignItems: 'center',
+      pointerEvents: 'none',
+    },
+    toast: {
+      paddingHorizontal: spacing.xl,
+      paddingVertical: spacing.md,
+      borderRadius: radii.sheet,
+      backgroundColor: colors.text,
+      overflow: 'hidden',
+    },
   });

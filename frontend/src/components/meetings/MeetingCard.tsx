@@ -1,12 +1,13 @@
 import { memo, type ReactNode } from 'react';
 
+import type { MeetingDetailParams } from '../../navigation/types';
 import type { Meeting } from '../../types/meeting';
 import { MeetingOverview } from './MeetingOverview';
 import { SwipeableCard } from './SwipeableCard';
 
-export interface MeetingCardProps {
+interface MeetingCardProps {
   meeting: Meeting;
-  onOpen: (meeting: Meeting) => void;
+  onOpen: (params: MeetingDetailParams) => void;
   onDelete: (meeting: Meeting) => void;
 }
 
@@ -20,7 +21,7 @@ export const MeetingCard = memo(function MeetingCard({
     <SwipeableCard meeting={meeting} onDelete={requestDeletion}>
       <MeetingOverview
         meeting={meeting}
-        onOpen={() => onOpen(meeting)}
+        onOpen={() => onOpen({ meetingId: meeting.id })}
         onDelete={requestDeletion}
       />
     </SwipeableCard>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useInterfaceLang } from '../../hooks/useInterfaceLang';
 import { useNow } from '../../hooks/useNow';
+import type { MeetingDetailParams } from '../../navigation/types';
 import { selectMeetings, selectUnfinishedMeeting } from '../../store/meetings/selectors';
 import type { Meeting } from '../../types/meeting';
 import { formatDayHeading } from '../../utils/format';
@@ -16,17 +17,11 @@ import { MeetingCard } from './MeetingCard';
 import { START_BUTTON_CLEARANCE } from './StartButton';
 import { UnfinishedMeetingCard } from './UnfinishedMeetingCard';
 
-interface MeetingListProps {
-  onOpenMeeting: (meeting: Meeting) => void;
-  onOpenLive: () => void;
-  onMeetingEnded: (meeting: Meeting) => void;
-}
-
 export function MeetingList({
-  onOpenMeeting,
-  onOpenLive,
-  onMeetingEnded,
-}: MeetingListProps): ReactNode {
+  onOpen,
+}: {
+  onOpen: (params: MeetingDetailParams) => void;
+}): ReactNode {
   const meetings = useAppSelector(selectMeetings);
   const unfinishedMeeting = useAppSelector(selectUnfinishedMeeting);
   const [meetingToDelete, setMeetingToDelete] = useState<Meeting | null>(null);
@@ -49,19 +44,15 @@ export function MeetingList({
           item.kind === 'day' ? (
             <DayHeading dayMs={item.dayMs} />
           ) : (
-            <MeetingCard
-              meeting={item.meeting}
-              onOpen={onOpenMeeting}
-              onDelete={setMeetingToDelete}
-            />
+            <MeetingCard meeting={item.meeting} onOpen={onOpen} onDelete={setMeetingToDelete} />
           )
         }
         ListHeaderComponent={
           unfinishedMeeting && (
             <UnfinishedMeetingCard
               meeting={unfinishedMeeting}
-              onOpen={onOpenLive}
-              onEnded={onMeetingEnded}
+              onOpen={() => onOpen({ meetingId: unfinishedMeeting.id })}
+              onEnded={() => onOpen({ meetingId: unfinishedMeeting.id, initialTab: 'summary' })}
               onDelete={setMeetingToDelete}
             />
           )

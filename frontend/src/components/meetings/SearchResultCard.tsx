@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useInterfaceLang } from '../../hooks/useInterfaceLang';
-import type { RootStackParamList } from '../../navigation/types';
+import type { MeetingDetailParams } from '../../navigation/types';
 import { findMatchRanges } from '../../services/search/matching';
 import type { MeetingSearchResult, SearchMatch } from '../../services/search/MeetingSearch';
 import { selectMeetingById } from '../../store/meetings/selectors';
@@ -21,7 +21,7 @@ import { Touchable } from '../common/Touchable';
 export interface SearchResultCardProps {
   result: MeetingSearchResult;
   query: string;
-  onOpen: (target: RootStackParamList['MeetingDetail']) => void;
+  onOpen: (params: MeetingDetailParams) => void;
 }
 
 export const SearchResultCard = memo(function SearchResultCard({

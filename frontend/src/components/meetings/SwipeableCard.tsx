@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -28,13 +29,13 @@ export function SwipeableCard({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [openMeetingId, setOpenMeetingId] = useState<string | null>(null);
 
   // The list recycles an open row for another meeting.
+  const [isOpen, setIsOpen] = useRecyclingState(false, [meeting.id]);
   useEffect(() => swipeableRef.current?.reset(), [meeting.id]);
 
   const renderDeleteAction = (): ReactNode => (
-    <View aria-hidden={openMeetingId !== meeting.id} style={styles.actions}>
+    <View aria-hidden={!isOpen} style={styles.actions}>
       <Touchable
         aria-label={t('meetings.deletion.button', { title: meeting.title })}
         onPress={() => {
@@ -56,11 +57,11 @@ export function SwipeableCard({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
-      onSwipeableWillOpen={() => setOpenMeetingId(meeting.id)}
-      onSwipeableWillClose={() => setOpenMeetingId(null)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.row}
     >
-      <Card style={[styles.card, style]}>{children}</Card>
+      <Card style={[styles.card, isOpen && styles.openCard, style]}>{children}</Card>
     </Swipeable>
   );
 }
@@ -69,6 +70,8 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     row: { marginBottom: spacing.md, overflow: 'visible' },
     card: { marginHorizontal: spacing.lg, padding: 0 },
+    // The end of a swipe, or the tap that closes the row, must not open the meeting.
+    openCard: { pointerEvents: 'none' },
     actions: { paddingRight: spacing.lg },
     deleteAction: {
       flexGrow: 1,

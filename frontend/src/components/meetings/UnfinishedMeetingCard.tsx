@@ -21,7 +21,7 @@ import { SwipeableCard } from './SwipeableCard';
 interface UnfinishedMeetingCardProps {
   meeting: Meeting;
   onOpen: () => void;
-  onEnded: (meeting: Meeting) => void;
+  onEnded: () => void;
   onDelete: (meeting: Meeting) => void;
 }
 
@@ -51,8 +51,7 @@ export function UnfinishedMeetingCard({
 
   const endRecording = (): void => {
     device.playHaptic('success');
-    void dispatch(endMeeting());
-    onEnded(meeting);
+    void dispatch(endMeeting()).then(onEnded);
   };
 
   return (

@@ -25,5 +25,5 @@ export function SettingsGroup({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     group: { gap: spacing.sm },
-    card: { paddingHorizontal: 0, paddingVertical: 6, overflow: 'hidden' },
+    card: { paddingHorizontal: 0, paddingVertical: spacing.sm, overflow: 'hidden' },
   });

@@ -54,7 +54,7 @@ const createStyles = ({ spacing }: Theme) =>
       alignItems: 'center',
       gap: spacing.md,
       paddingHorizontal: 14,
-      paddingVertical: spacing.sm,
+      paddingVertical: 6,
     },
     texts: {
       flex: 1,

@@ -25,10 +25,18 @@ import { selectIsOnline } from '../../store/app/selectors';
 import { startMeeting } from '../../store/live/thunks';
 import { selectCanStartMeeting } from '../../store/plan/selectors';
 import { selectProfile } from '../../store/profile/selectors';
+import type { Lang } from '../../types/language';
 import { formatDateTime } from '../../utils/format';
 import { titleSchema } from '../../utils/validation';
 
 const BUFFER_MINUTES = MAX_PENDING_CHUNKS / CHUNKS_PER_SECOND / 60;
+
+/** A blank title becomes the date and time of the start. */
+function createFormSchema(lang: Lang) {
+  const fillBlankTitle = (title: string): string =>
+    title.trim() || formatDateTime(Date.now(), lang);
+  return z.object({ title: z.string().overwrite(fillBlankTitle).pipe(titleSchema) });
+}
 
 export function NewMeetingScreen({ navigation }: RootScreenProps<'NewMeeting'>): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +45,8 @@ export function NewMeetingScreen({ navigation }: RootScreenProps<'NewMeeting'>):
   const { device } = useServices();
   const profile = useAppSelector(selectProfile);
   const isOnline = useAppSelector(selectIsOnline);
-  const defaultTitle = formatDateTime(useNow(), useInterfaceLang());
+  const lang = useInterfaceLang();
+  const nowMs = useNow();
   const { run, isRunning, errorMessage } = useCommand();
   const [sourceLang, setSourceLang] = useState(profile?.defaultSource ?? 'en');
   const [targetLang, setTargetLang] = useState(profile?.defaultTarget ?? 'vi');
@@ -46,15 +55,7 @@ export function NewMeetingScreen({ navigation }: RootScreenProps<'NewMeeting'>):
   const hasSameLanguages = sourceLang === targetLang;
 
   const { control, handleSubmit, getValues } = useForm({
-    resolver: zodResolver(
-      z.object({
-        title: z
-          .string()
-          .trim()
-          .overwrite((title) => title || defaultTitle)
-          .pipe(titleSchema),
-      }),
-    ),
+    resolver: zodResolver(createFormSchema(lang)),
     defaultValues: { title: '' },
   });
 
@@ -90,7 +91,6 @@ export function NewMeetingScreen({ navigation }: RootScreenProps<'NewMeeting'>):
         footer={
           <>
             {isMicrophoneDenied && <MicrophoneDeniedNotice />}
-            {hasSameLanguages && <InlineMessage message={t('meetings.new.sameLanguages')} />}
             {errorMessage && <InlineMessage message={errorMessage} />}
             <Button
               label={t('meetings.start')}
@@ -113,12 +113,17 @@ export function NewMeetingScreen({ navigation }: RootScreenProps<'NewMeeting'>):
           control={control}
           name="title"
           label={t('meetings.new.titleField')}
-          placeholder={defaultTitle}
+          placeholder={formatDateTime(nowMs, lang)}
           autoComplete="off"
           enterKeyHint="done"
         />
         <LanguageField label={t('common.from')} value={sourceLang} onChange={setSourceLang} />
-        <LanguageField label={t('common.to')} value={targetLang} onChange={setTargetLang} />
+        <LanguageField
+          label={t('common.to')}
+          value={targetLang}
+          error={hasSameLanguages ? t('meetings.new.sameLanguages') : null}
+          onChange={setTargetLang}
+        />
         {!isMicrophoneDenied && (
           <>
             <InlineMessage

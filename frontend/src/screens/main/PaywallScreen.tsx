@@ -35,8 +35,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
   return (
     <SheetPanel
-      title={t('paywall.title')}
-      headerContent={<BrandMark size={48} />}
+      title={<BrandMark size={48} />}
       onClose={navigation.goBack}
       footer={<PurchaseControls />}
     >

@@ -15,7 +15,7 @@ import { SettingsGroup } from '../../components/settings/SettingsGroup';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { useAppSelector } from '../../hooks/useAppStore';
-import type { TabScreenProps } from '../../navigation/tabTypes';
+import type { TabScreenProps } from '../../navigation/types';
 import { selectProfile } from '../../store/profile/selectors';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
@@ -33,41 +33,43 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
 
   return (
     <Screen>
-      <ScreenTitle>{t('settings.title')}</ScreenTitle>
-      <ScrollView contentContainerStyle={styles.content}>
-        <SettingsGroup title={t('settings.defaultLanguages')}>
-          <DefaultLanguageRow pair={defaultPair} side="sourceLang" />
-          <DefaultLanguageRow pair={defaultPair} side="targetLang" />
-          <SettingsRow
-            icon="glasses-outline"
-            label={t('common.readerLang')}
-            value={LANGUAGE_NAMES[profile.readerLang]}
-            onPress={() => setIsChoosingReaderLang(true)}
-          />
-          <SettingsRow
-            icon="book-outline"
-            label={t('settings.glossary.title')}
-            value={t('settings.glossary.termCount', { count: profile.glossary.length })}
-            onPress={() => navigation.navigate('Glossary')}
-          />
-        </SettingsGroup>
-        <SettingsGroup title={profile.email}>
-          <PlanRow
-            profile={profile}
-            onOpenPaywall={() => navigation.navigate('Paywall', { returnsToNewMeeting: false })}
-          />
-          <LimitsRow />
-          <SignOutRow />
-          <DeleteAccountRow />
-        </SettingsGroup>
-        <View>
-          <InlineMessage
-            tone="hint"
-            icon="shield-checkmark-outline"
-            message={t('settings.privacyNote')}
-            style={styles.privacyNote}
-          />
-          <LegalLinks />
+      <ScrollView>
+        <ScreenTitle>{t('settings.title')}</ScreenTitle>
+        <View style={styles.content}>
+          <SettingsGroup title={t('settings.defaultLanguages')}>
+            <DefaultLanguageRow pair={defaultPair} side="sourceLang" />
+            <DefaultLanguageRow pair={defaultPair} side="targetLang" />
+            <SettingsRow
+              icon="glasses-outline"
+              label={t('common.readerLang')}
+              value={LANGUAGE_NAMES[profile.readerLang]}
+              onPress={() => setIsChoosingReaderLang(true)}
+            />
+            <SettingsRow
+              icon="book-outline"
+              label={t('settings.glossary.title')}
+              value={t('settings.glossary.termCount', { count: profile.glossary.length })}
+              onPress={() => navigation.navigate('Glossary')}
+            />
+          </SettingsGroup>
+          <SettingsGroup title={profile.email}>
+            <PlanRow
+              profile={profile}
+              onOpenPaywall={() => navigation.navigate('Paywall', { returnsToNewMeeting: false })}
+            />
+            <LimitsRow />
+            <SignOutRow />
+            <DeleteAccountRow />
+          </SettingsGroup>
+          <View>
+            <InlineMessage
+              tone="hint"
+              icon="shield-checkmark-outline"
+              message={t('settings.privacyNote')}
+              style={styles.privacyNote}
+            />
+            <LegalLinks />
+          </View>
         </View>
       </ScrollView>
       <ReaderLangSheet
