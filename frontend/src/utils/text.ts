@@ -1,7 +1,9 @@
 import type { Lang } from '../types/language';
 import type { Segment } from '../types/meeting';
+import type { ActionItem } from '../types/summary';
 
-const WHITESPACE_AND_CONTROLS = /[\s\u0000-\u001f\u007f-\u009f]+/g;
+// Excludes a single space between words, which needs no replacement.
+const IRREGULAR_WHITESPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
 
 /** Returns the segment's text in `lang`, or null if it has none in that language. */
 export function getTextInLang(segment: Segment, lang: Lang): string | null {
@@ -15,9 +17,18 @@ export function hasSpeech(segment: Segment): boolean {
   return segment.originalText !== '';
 }
 
+/** True if the translation failed, or was removed by a correction. */
+export function lacksTranslation(segment: Segment): boolean {
+  return hasSpeech(segment) && segment.translatedText === '';
+}
+
+export function formatActionItem({ text, owner, dueDate }: ActionItem): string {
+  return [text, owner, dueDate].filter(Boolean).join(' · ');
+}
+
 /** Trims `text` and replaces each run of whitespace or control characters with one space. */
 export function toSingleLine(text: string): string {
-  return text.replace(WHITESPACE_AND_CONTROLS, ' ').trim();
+  return text.replace(IRREGULAR_WHITESPACE, ' ').trim();
 }
 
 /** Counts code points, as the server does. */

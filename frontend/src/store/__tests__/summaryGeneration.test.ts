@@ -7,8 +7,8 @@ import { completeMeeting } from '../meetings/completion';
 import { selectMeetingById } from '../meetings/selectors';
 import { deleteMeeting } from '../meetings/thunks';
 import { selectSummaryRecord, selectSummaryView } from '../summaries/selectors';
-import { retrySummary } from '../summaries/thunks';
-import { selectSegments } from '../transcripts/selectors';
+import { regenerateSummary, retrySummary } from '../summaries/thunks';
+import { selectHasUntranslatedLines, selectSegments } from '../transcripts/selectors';
 import { correctSegment, openTranscript } from '../transcripts/thunks';
 import {
   advanceTime,
@@ -137,6 +137,18 @@ describe('missing translations', () => {
     await complete(store);
 
     expect(getStatus(store)).toBe('summarized');
+  });
+
+  test('are filled in by a later update of the summary', async () => {
+    const store = await launchEnded(untranslated);
+    store.services.transport.refuseRoute('POST /translate');
+    await complete(store);
+    expect(selectHasUntranslatedLines(store.getState(), meetingId)).toBe(true);
+    store.services.transport.restoreRoute('POST /translate');
+
+    await store.dispatch(regenerateSummary(meetingId));
+
+    expect(selectHasUntranslatedLines(store.getState(), meetingId)).toBe(false);
   });
 
   test('are not applied to a line that was corrected during the request', async () => {

@@ -60,23 +60,24 @@ function createSummary(meetingId: string, signal: AbortSignal): AppThunk<Promise
   };
 }
 
+function markSummarized({ meetingId, topics }: Summary): AppThunk<Promise<boolean>> {
+  const topicTitles = topics.map(({ title }) => title);
+  return updateMeeting(meetingId, { status: 'summarized', topicTitles });
+}
+
 function runGeneration(meetingId: string, signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const record = await dispatch(readSummaryRecord(meetingId));
-    // A current summary exists if the app was killed between storing it and storing the status.
-    const storedSummary = record && !record.isOutdated ? getOriginalSummary(record) : undefined;
     try {
-      const summary =
-        storedSummary ??
-        (await dispatch(runAttempts(() => dispatch(createSummary(meetingId, signal)), signal)));
-      const topicTitles = summary.topics.map(({ title }) => title);
-      await dispatch(updateMeeting(meetingId, { status: 'summarized', topicTitles }));
+      const attempt = (): Promise<Summary> => dispatch(createSummary(meetingId, signal));
+      await dispatch(markSummarized(await dispatch(runAttempts(attempt, signal))));
     } catch (error) {
       const code = getErrorCode(error);
       // The status stays `summarizing` if the session ended, so the next sign-in starts again.
       if (signal.aborted || code === 'invalid_token') throw error;
+      const hasEarlierSummary = (await dispatch(readSummaryRecord(meetingId))) !== null;
+      const status = hasEarlierSummary ? 'summarized' : 'summaryFailed';
       dispatch(generationFailed({ meetingId, code }));
-      await dispatch(updateMeeting(meetingId, { status: record ? 'summarized' : 'summaryFailed' }));
+      await dispatch(updateMeeting(meetingId, { status }));
       throw error;
     }
   };
@@ -88,11 +89,21 @@ export function generateSummary(meetingId: string): AppThunk<Promise<void>> {
     tasks.runTask(meetingId, 'summary', (signal) => dispatch(runGeneration(meetingId, signal)));
 }
 
+function resumeSummary(meetingId: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const record = await dispatch(readSummaryRecord(meetingId));
+    // A current summary exists if the app was killed between storing it and storing the status.
+    const summary = record && !record.isOutdated ? getOriginalSummary(record) : undefined;
+    if (summary) await dispatch(markSummarized(summary));
+    else await dispatch(generateSummary(meetingId));
+  };
+}
+
 /** Starts again each summary that was unfinished when the app was killed or signed out. */
 export function resumeSummaries(): AppThunk {
   return (dispatch, getState) => {
     for (const { id, status } of selectMeetings(getState())) {
-      if (status === 'summarizing') dispatch(generateSummary(id)).catch(ignoreReportedError);
+      if (status === 'summarizing') dispatch(resumeSummary(id)).catch(ignoreReportedError);
     }
   };
 }

@@ -102,15 +102,15 @@ export function retrySummary(meetingId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Replaces the summary, in every language. If it rejects, the old summary is shown again. */
+/**
+ * Fills in missing translations and replaces the summary, in every language. If it rejects, the
+ * old summary is shown again.
+ */
 export function regenerateSummary(meetingId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectMeetingById(getState(), meetingId)?.status !== 'summarized') return;
     // Waiting for a connection would hide a readable summary for as long as the outage lasts.
     if (!selectIsOnline(getState())) throw new AppError('no_connection', 'The phone is offline');
-    await dispatch(
-      updateSummaryRecord(meetingId, (record) => record && { ...record, isOutdated: true }),
-    );
     await dispatch(restartGeneration(meetingId));
   };
 }

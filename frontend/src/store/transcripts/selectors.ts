@@ -1,4 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import type { Segment } from '../../types/meeting';
+import { lacksTranslation } from '../../utils/text';
 import type { RootState } from '../types';
 import type { OpenTranscript, TranscriptStatus } from './slice';
 
@@ -19,3 +22,7 @@ export function selectTranscriptStatus(state: RootState, meetingId: string): Tra
 export function selectSegments(state: RootState, meetingId: string): Segment[] {
   return selectOpenTranscript(state, meetingId)?.segments ?? NO_SEGMENTS;
 }
+
+export const selectHasUntranslatedLines = createSelector([selectSegments], (segments): boolean =>
+  segments.some(lacksTranslation),
+);

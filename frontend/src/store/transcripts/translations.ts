@@ -4,7 +4,7 @@ import { toApiGlossary } from '../../services/api/glossary';
 import type { TranslationItem } from '../../services/api/types';
 import type { Lang } from '../../types/language';
 import type { Segment } from '../../types/meeting';
-import { getTextInLang, hasSpeech, truncateText } from '../../utils/text';
+import { getTextInLang, hasSpeech, lacksTranslation, truncateText } from '../../utils/text';
 import { selectGlossary } from '../profile/selectors';
 import type { AppThunk } from '../types';
 import { readSegments, updateSegments } from './persistence';
@@ -27,7 +27,7 @@ export function findMissingTranslations(
   segments.forEach((segment, position) => {
     if (!hasSpeech(segment)) return;
     const previousSegment = segments[position - 1];
-    if (segment.translatedText === '') {
+    if (lacksTranslation(segment)) {
       missing.push({ segment, previousSegment, lang: segment.targetLang });
     }
     for (const lang of distinctLangs) {
