@@ -65,11 +65,11 @@ export function createListeners({ search }: ThunkExtra): Middleware<object, Root
   startListening({
     matcher: isMeetingTextChange,
     effect: (action) => {
-      if (isMeetingTextChange(action)) search.invalidateMeeting(action.payload.meetingId);
+      if (isMeetingTextChange(action)) search.cache.invalidateMeeting(action.payload.meetingId);
     },
   });
 
-  startListening({ actionCreator: signedOut, effect: () => search.clearCache() });
+  startListening({ actionCreator: signedOut, effect: () => search.cache.clear() });
 
   return middleware;
 }

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 
 import { type Lang, LANGUAGE_NAMES } from '../../types/language';
 import type { AudioGap, Meeting, Segment } from '../../types/meeting';
-import type { ActionItem, Summary } from '../../types/summary';
+import type { Summary } from '../../types/summary';
 import { hasSpeech } from '../../utils/text';
 import { EXPORT_LABELS } from './labels';
 
@@ -36,10 +36,6 @@ export function formatMeetingDetails(meeting: Meeting): string {
     formatDuration(meeting.durationSec),
     `${LANGUAGE_NAMES[meeting.sourceLang]} → ${LANGUAGE_NAMES[meeting.targetLang]}`,
   ].join(' · ');
-}
-
-export function formatActionItem({ text, owner, dueDate }: ActionItem): string {
-  return [text, owner, dueDate].filter(Boolean).join(' · ');
 }
 
 /** Names the dropped audio and the rejected utterances; null if everything was captured. */

@@ -1,9 +1,8 @@
 import type { Segment } from '../../types/meeting';
-import { hasSpeech } from '../../utils/text';
+import { formatActionItem, hasSpeech } from '../../utils/text';
 import { escapeMarkdown } from './escapeMarkdown';
 import {
   type ExportContent,
-  formatActionItem,
   formatMeetingDetails,
   formatNotCapturedNote,
   formatTimestamp,

@@ -1,10 +1,5 @@
-import { toSingleLine } from '../../utils/text';
-import {
-  type ExportContent,
-  formatActionItem,
-  formatMeetingDetails,
-  formatNotCapturedNote,
-} from './exportContent';
+import { formatActionItem, toSingleLine } from '../../utils/text';
+import { type ExportContent, formatMeetingDetails, formatNotCapturedNote } from './exportContent';
 import { EXPORT_LABELS } from './labels';
 
 function joinLines(lines: string[]): string {

@@ -1,8 +1,10 @@
 import type { Meeting, Segment } from '../../types/meeting';
 import type { SummaryRecord } from '../../types/summary';
+import { formatActionItem, toSingleLine } from '../../utils/text';
 import { throwIfCancelled } from '../api/errors';
 import type { Repositories } from '../storage/createRepositories';
-import { containsQuery, foldQuery, foldText, getSegmentTexts, joinSegmentTexts } from './matching';
+import { type FoldedMeeting, FoldedTextCache } from './FoldedTextCache';
+import { containsQuery, foldQuery, foldSegments, foldText, getSegmentTexts } from './matching';
 
 export interface SearchMatch {
   field: 'title' | 'original' | 'translation' | 'summary';
@@ -27,53 +29,22 @@ export interface SearchRequest {
   onProgress?: (results: MeetingSearchResult[]) => void;
 }
 
-/** A meeting's searchable text. Folded text has one line per segment or summary line. */
-interface FoldedMeeting {
-  pages: { pageNumber: number; foldedText: string }[];
-  summaryLines: SearchMatch[];
-  foldedSummary: string;
+interface SearchContext {
+  uid: string;
+  foldedQuery: string;
+  pagesByMeeting: Map<string, number[]>;
+  /** Awaited between units of work. It yields to the event loop, and rejects once aborted. */
+  checkpoint: () => Promise<void>;
 }
+
+type Matches = Pick<MeetingSearchResult, 'matchCount' | 'matches'>;
 
 const MAX_MATCHES_PER_MEETING = 3;
-/** At most 48 MB of UTF-16. Meetings beyond it are read from storage on each search. */
-const MAX_CACHED_CHARACTERS = 24_000_000;
-/** Half a frame: the longest that a search runs before it lets input and rendering run. */
+/** Half a frame: how long a search runs before it lets input and rendering run. */
 const TIME_SLICE_MS = 8;
-const PROGRESS_INTERVAL_MS = 150;
+const PROGRESS_INTERVAL_MS = 100;
 
-/** Returns the numbers of the lines of `foldedText` that contain `foldedQuery`. */
-function findMatchingLines(foldedText: string, foldedQuery: string): number[] {
-  if (!foldedText.includes(foldedQuery)) return [];
-  return foldedText
-    .split('\n')
-    .flatMap((line, lineNumber) => (line.includes(foldedQuery) ? [lineNumber] : []));
-}
-
-function listSummaryLines(record: SummaryRecord | null): SearchMatch[] {
-  return Object.values(record?.byLang ?? {})
-    .flatMap(({ topics, actionItems = [] }) => [
-      ...topics.flatMap(({ title, points }) => [title, ...points]),
-      ...actionItems.map(({ text, owner, dueDate }) =>
-        [text, owner, dueDate].filter(Boolean).join(' · '),
-      ),
-    ])
-    .map((text) => ({ field: 'summary', text: text.replace(/\s/g, ' '), segmentIndex: null }));
-}
-
-function toSegmentMatch(segment: Segment, foldedQuery: string): SearchMatch {
-  const text =
-    getSegmentTexts(segment).find((candidate) => containsQuery(candidate, foldedQuery)) ??
-    segment.originalText;
-  const field = text === segment.originalText ? 'original' : 'translation';
-  return { field, text, segmentIndex: segment.index };
-}
-
-function countCachedCharacters({ pages, foldedSummary }: FoldedMeeting): number {
-  return pages.reduce((sum, page) => sum + page.foldedText.length, 2 * foldedSummary.length);
-}
-
-/** Returns a function to await between units of work. It yields, and rejects once aborted. */
-function createCheckpoint(signal: AbortSignal): () => Promise<void> {
+function createCheckpoint(signal: AbortSignal): SearchContext['checkpoint'] {
   let sliceStartMs = Date.now();
   return async () => {
     if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
@@ -84,12 +55,36 @@ function createCheckpoint(signal: AbortSignal): () => Promise<void> {
   };
 }
 
-/** Searches stored meetings, and caches their folded text between keystrokes. */
+/** Returns the numbers of the lines of `foldedText` that contain `foldedQuery`. */
+function findMatchingLines(foldedText: string, foldedQuery: string): number[] {
+  if (!foldedText.includes(foldedQuery)) return [];
+  const lineNumbers: number[] = [];
+  foldedText.split('\n').forEach((line, lineNumber) => {
+    if (line.includes(foldedQuery)) lineNumbers.push(lineNumber);
+  });
+  return lineNumbers;
+}
+
+function listSummaryLines(record: SummaryRecord | null): string[] {
+  return Object.values(record?.byLang ?? {})
+    .flatMap(({ topics, actionItems = [] }) => [
+      ...topics.flatMap(({ title, points }) => [title, ...points]),
+      ...actionItems.map(formatActionItem),
+    ])
+    .map(toSingleLine);
+}
+
+function toSegmentMatch(segment: Segment, foldedQuery: string): SearchMatch {
+  const text =
+    getSegmentTexts(segment).find((candidate) => containsQuery(candidate, foldedQuery)) ??
+    segment.originalText;
+  const field = text === segment.originalText ? 'original' : 'translation';
+  return { field, text, segmentIndex: segment.index };
+}
+
+/** Searches stored meetings in time slices, and caches their folded text between keystrokes. */
 export class MeetingSearch {
-  private readonly cache = new Map<string, FoldedMeeting>();
-  private cachedCharacterCount = 0;
-  /** Changes on each invalidation, so that text read before one is not cached after it. */
-  private cacheVersion = 0;
+  readonly cache = new FoldedTextCache();
 
   constructor(private readonly repositories: Repositories) {}
 
@@ -100,14 +95,12 @@ export class MeetingSearch {
 
     const checkpoint = createCheckpoint(signal);
     const pagesByMeeting = await this.repositories.segments.listPagesByMeeting(uid);
+    const context = { uid, foldedQuery, pagesByMeeting, checkpoint };
     const results: MeetingSearchResult[] = [];
     let reportedCount = 0;
     let reportedAtMs = Date.now();
     for (const meeting of meetings) {
-      const folded =
-        this.cache.get(meeting.id) ??
-        (await this.foldMeeting(uid, meeting.id, pagesByMeeting.get(meeting.id) ?? [], checkpoint));
-      const result = await this.matchMeeting(uid, meeting, folded, foldedQuery);
+      const result = await this.matchMeeting(meeting, context);
       if (result.matchCount > 0) results.push(result);
       await checkpoint();
       if (results.length > reportedCount && Date.now() - reportedAtMs >= PROGRESS_INTERVAL_MS) {
@@ -119,74 +112,68 @@ export class MeetingSearch {
     return results;
   }
 
-  invalidateMeeting(meetingId: string): void {
-    const folded = this.cache.get(meetingId);
-    if (folded) this.cachedCharacterCount -= countCachedCharacters(folded);
-    this.cache.delete(meetingId);
-    this.cacheVersion += 1;
+  private async matchMeeting(
+    { id: meetingId, title }: Meeting,
+    context: SearchContext,
+  ): Promise<MeetingSearchResult> {
+    const titleMatches: SearchMatch[] = containsQuery(title, context.foldedQuery)
+      ? [{ field: 'title', text: title, segmentIndex: null }]
+      : [];
+    const { matchCount, matches } = await this.matchContent(meetingId, context);
+    return {
+      meetingId,
+      matchCount: titleMatches.length + matchCount,
+      matches: [...titleMatches, ...matches].slice(0, MAX_MATCHES_PER_MEETING),
+    };
   }
 
-  clearCache(): void {
-    this.cache.clear();
-    this.cachedCharacterCount = 0;
-    this.cacheVersion += 1;
+  private async matchContent(meetingId: string, context: SearchContext): Promise<Matches> {
+    const entry = this.cache.getEntry(meetingId);
+    if (entry.absentQuery !== null && context.foldedQuery.includes(entry.absentQuery)) {
+      return { matchCount: 0, matches: [] };
+    }
+    const text = entry.text ?? (await this.loadFoldedText(meetingId, context));
+    this.cache.storeText(meetingId, entry, text);
+
+    const transcript = await this.matchTranscript(meetingId, text, context);
+    const summaryMatches = findMatchingLines(text.foldedSummary, context.foldedQuery)
+      .flatMap((lineNumber) => text.summaryLines[lineNumber] ?? [])
+      .map((line): SearchMatch => ({ field: 'summary', text: line, segmentIndex: null }));
+    const matchCount = transcript.matchCount + summaryMatches.length;
+    if (matchCount === 0) entry.absentQuery = context.foldedQuery;
+    return { matchCount, matches: [...transcript.matches, ...summaryMatches] };
   }
 
-  private async foldMeeting(
-    uid: string,
+  /** Counts in the folded text, and reads only the pages of the matches that are returned. */
+  private async matchTranscript(
     meetingId: string,
-    pageNumbers: number[],
-    checkpoint: () => Promise<void>,
-  ): Promise<FoldedMeeting> {
-    const startVersion = this.cacheVersion;
+    text: FoldedMeeting,
+    { uid, foldedQuery }: SearchContext,
+  ): Promise<Matches> {
+    const matches: SearchMatch[] = [];
+    let matchCount = 0;
+    for (const { pageNumber, foldedText } of text.pages) {
+      const lineNumbers = findMatchingLines(foldedText, foldedQuery);
+      matchCount += lineNumbers.length;
+      const returnedLineNumbers = lineNumbers.slice(0, MAX_MATCHES_PER_MEETING - matches.length);
+      if (returnedLineNumbers.length === 0) continue;
+      const page = await this.repositories.segments.loadPage(uid, meetingId, pageNumber);
+      const segments = returnedLineNumbers.flatMap((lineNumber) => page[lineNumber] ?? []);
+      matches.push(...segments.map((segment) => toSegmentMatch(segment, foldedQuery)));
+    }
+    return { matchCount, matches };
+  }
+
+  private async loadFoldedText(meetingId: string, context: SearchContext): Promise<FoldedMeeting> {
+    const { uid, pagesByMeeting, checkpoint } = context;
     const pages: FoldedMeeting['pages'] = [];
-    for (const pageNumber of pageNumbers) {
+    for (const pageNumber of pagesByMeeting.get(meetingId) ?? []) {
       const segments = await this.repositories.segments.loadPage(uid, meetingId, pageNumber);
-      pages.push({ pageNumber, foldedText: foldText(segments.map(joinSegmentTexts).join('\n')) });
+      pages.push({ pageNumber, foldedText: foldSegments(segments) });
       await checkpoint();
     }
     const summaryRecord = await this.repositories.summaries.loadRecord(uid, meetingId);
     const summaryLines = listSummaryLines(summaryRecord);
-    const foldedSummary = foldText(summaryLines.map(({ text }) => text).join('\n'));
-
-    const folded = { pages, summaryLines, foldedSummary };
-    const characterCount = this.cachedCharacterCount + countCachedCharacters(folded);
-    const isCurrent = this.cacheVersion === startVersion && !this.cache.has(meetingId);
-    if (isCurrent && characterCount <= MAX_CACHED_CHARACTERS) {
-      this.cache.set(meetingId, folded);
-      this.cachedCharacterCount = characterCount;
-    }
-    return folded;
-  }
-
-  private async matchMeeting(
-    uid: string,
-    meeting: Meeting,
-    folded: FoldedMeeting,
-    foldedQuery: string,
-  ): Promise<MeetingSearchResult> {
-    const matches: SearchMatch[] = containsQuery(meeting.title, foldedQuery)
-      ? [{ field: 'title', text: meeting.title, segmentIndex: null }]
-      : [];
-    let matchCount = matches.length;
-
-    for (const { pageNumber, foldedText } of folded.pages) {
-      const lineNumbers = findMatchingLines(foldedText, foldedQuery);
-      matchCount += lineNumbers.length;
-      const shownLineNumbers = lineNumbers.slice(0, MAX_MATCHES_PER_MEETING - matches.length);
-      if (shownLineNumbers.length === 0) continue;
-      const segments = await this.repositories.segments.loadPage(uid, meeting.id, pageNumber);
-      const shownSegments = shownLineNumbers.flatMap((lineNumber) => segments[lineNumber] ?? []);
-      matches.push(...shownSegments.map((segment) => toSegmentMatch(segment, foldedQuery)));
-    }
-
-    const summaryMatches = findMatchingLines(folded.foldedSummary, foldedQuery).flatMap(
-      (lineNumber) => folded.summaryLines[lineNumber] ?? [],
-    );
-    return {
-      meetingId: meeting.id,
-      matchCount: matchCount + summaryMatches.length,
-      matches: [...matches, ...summaryMatches].slice(0, MAX_MATCHES_PER_MEETING),
-    };
+    return { pages, summaryLines, foldedSummary: foldText(summaryLines.join('\n')) };
   }
 }

@@ -58,9 +58,10 @@ export function getSegmentTexts(segment: Segment): string[] {
   return [originalText, translatedText, ...Object.values(extraTranslations)];
 }
 
-/** Returns one line, whose texts are separated by tabs so that no query matches across them. */
-export function joinSegmentTexts(segment: Segment): string {
-  return getSegmentTexts(segment).map(toSpaces).join('\t');
+/** Returns one folded line per segment. Tabs separate its texts, so no query matches across them. */
+export function foldSegments(segments: readonly Segment[]): string {
+  const lines = segments.map((segment) => getSegmentTexts(segment).map(toSpaces).join('\t'));
+  return foldText(lines.join('\n'));
 }
 
 /** Returns the ranges of `text` that match `query`, in UTF-16 offsets, without overlaps. */
@@ -99,18 +100,13 @@ export function findMatchRanges(text: string, query: string): MatchRange[] {
 // Segments are immutable, so each is folded once, not on every keystroke.
 const foldedSegments = new WeakMap<Segment, string>();
 
-function getFoldedSegment(segment: Segment): string {
-  let foldedText = foldedSegments.get(segment);
-  if (foldedText === undefined) {
-    foldedText = foldText(joinSegmentTexts(segment));
-    foldedSegments.set(segment, foldedText);
-  }
-  return foldedText;
-}
-
 /** A blank query matches nothing. */
 export function findMatchingSegments(segments: readonly Segment[], query: string): Segment[] {
   const foldedQuery = foldQuery(query);
   if (foldedQuery === '') return [];
-  return segments.filter((segment) => getFoldedSegment(segment).includes(foldedQuery));
+
+  const newSegments = segments.filter((segment) => !foldedSegments.has(segment));
+  const newLines = foldSegments(newSegments).split('\n');
+  newSegments.forEach((segment, position) => foldedSegments.set(segment, newLines[position] ?? ''));
+  return segments.filter((segment) => foldedSegments.get(segment)?.includes(foldedQuery));
 }

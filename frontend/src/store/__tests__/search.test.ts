@@ -66,9 +66,24 @@ describe('the cache', () => {
   test('spares the next keystroke from reading storage', async () => {
     const store = await launchAndSearch();
 
-    await search(store, 'absentee');
+    await search(store, 'absen');
 
     expect(store.services.keyValueStore.readKeys).toEqual([]);
+  });
+
+  test('a query without a match does not hide the matches of its prefix', async () => {
+    const store = await launchWithMeeting();
+    await search(store, 'hellos');
+
+    expect(await search(store, 'hello')).toHaveLength(1);
+  });
+
+  test('a query without a match is searched again after the text changes', async () => {
+    const store = await launchAndSearch();
+
+    await store.dispatch(saveFinalSegment(createSegment(10, { originalText: 'She is absent.' })));
+
+    expect(await search(store, 'absent')).toHaveLength(1);
   });
 
   test('is freed when the search ends', async () => {

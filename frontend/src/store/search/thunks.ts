@@ -18,5 +18,5 @@ export function searchMeetings(
 
 /** Frees the text that is cached between keystrokes. */
 export function endSearch(): AppThunk {
-  return (_dispatch, _getState, { search }) => search.clearCache();
+  return (_dispatch, _getState, { search }) => search.cache.clear();
 }

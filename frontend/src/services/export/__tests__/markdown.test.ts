@@ -1,5 +1,5 @@
 import { Parser } from 'commonmark';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Meeting, Segment } from '../../../types/meeting';
 import type { Summary } from '../../../types/summary';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSampleMeeting } from '../../../../test/createSampleMeeting';
 import type { Segment } from '../../../types/meeting';
