@@ -5,11 +5,12 @@ import { selectReaderLang } from '../store/profile/selectors';
 import { selectSummaryRecord } from '../store/summaries/selectors';
 import { requestSummaryInLang } from '../store/summaries/thunks';
 import { LANGS, type Lang } from '../types/language';
+import type { Meeting } from '../types/meeting';
 import type { Summary } from '../types/summary';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 export interface SummaryLangChoice {
-  /** The reader's language first. Empty until there is a summary to translate. */
+  /** The reader's language, then the meeting's. Empty until there is a summary to translate. */
   langs: Lang[];
   lang: Lang;
   /** Also has the summary translated, if it is not stored in that language. */
@@ -20,13 +21,14 @@ export interface SummaryLangChoice {
  * The language of the summary on screen. Until one is chosen it is a stored one, so that opening a
  * meeting sends no text anywhere: the first that matches `initialQuery`, or else the first.
  */
-export function useSummaryLang(meetingId: string, initialQuery = ''): SummaryLangChoice {
+export function useSummaryLang(meeting: Meeting, initialQuery = ''): SummaryLangChoice {
+  const { id: meetingId, sourceLang, targetLang } = meeting;
   const dispatch = useAppDispatch();
   const readerLang = useAppSelector(selectReaderLang);
   const record = useAppSelector((state) => selectSummaryRecord(state, meetingId));
   const [chosenLang, setChosenLang] = useState<Lang | null>(null);
 
-  const langs = [readerLang, ...LANGS.filter((lang) => lang !== readerLang)];
+  const langs = [...new Set([readerLang, sourceLang, targetLang, ...LANGS])];
   const summaries = langs.flatMap((lang) => record?.byLang[lang] ?? []);
   const defaultSummary =
     summaries.find((summary) => matchesQuery(summary, initialQuery)) ?? summaries[0];

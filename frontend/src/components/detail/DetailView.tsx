@@ -29,28 +29,20 @@ interface DetailViewProps {
   meeting: Meeting;
   params: DetailParams;
   onBack: () => void;
-  onReturnToMeeting: () => void;
 }
 
-/** Without a tab or a line to open at, a meeting opens at its summary if it has or is due one. */
-function getInitialTab(meeting: Meeting, { initialTab, segmentIndex }: DetailParams): Tab {
-  if (initialTab) return initialTab;
-  return segmentIndex !== undefined || meeting.endedAt === null ? 'transcript' : 'summary';
-}
-
-export function DetailView({
-  meeting,
-  params,
-  onBack,
-  onReturnToMeeting,
-}: DetailViewProps): ReactNode {
+export function DetailView({ meeting, params, onBack }: DetailViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [tab, setTab] = useState(() => getInitialTab(meeting, params));
+  const [tab, setTab] = useState<Tab>(
+    params.initialTab ?? (params.segmentIndex === undefined ? 'summary' : 'transcript'),
+  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const status = useAppSelector((state) => selectTranscriptStatus(state, meeting.id));
+  const isLoading = useAppSelector(
+    (state) => selectTranscriptStatus(state, meeting.id) === 'loading',
+  );
   const navigation = useTranscriptNavigation(meeting.id, params);
-  const langChoice = useSummaryLang(meeting.id, params.query);
+  const langChoice = useSummaryLang(meeting, params.query);
   const { searchText, setSearchText } = navigation;
   useOpenTranscript(meeting.id);
 
@@ -92,16 +84,9 @@ export function DetailView({
         style={styles.tabs}
       />
       <View style={styles.panels}>
-        {status === 'loading' && <StatusView title={t('detail.transcript.loading')} />}
-        {status === 'failed' && (
-          <StatusView
-            icon="alert-circle-outline"
-            tone="error"
-            title={t('detail.transcript.failedTitle')}
-            message={t('detail.transcript.failedMessage')}
-          />
-        )}
-        {status === 'loaded' && (
+        {isLoading ? (
+          <StatusView title={t('detail.transcript.loading')} />
+        ) : (
           <>
             <TabPanel isActive={tab === 'transcript'}>
               <TranscriptTab
@@ -116,7 +101,6 @@ export function DetailView({
                 langChoice={langChoice}
                 query={navigation.query}
                 onShowSegment={showSegment}
-                onReturnToMeeting={onReturnToMeeting}
               />
             </TabPanel>
           </>

@@ -13,7 +13,11 @@ export function TabPanel({ isActive, children }: TabPanelProps): ReactNode {
   if (!wasActive) return null;
 
   return (
-    <View aria-hidden={!isActive} style={[StyleSheet.absoluteFill, !isActive && styles.inactive]}>
+    <View
+      aria-hidden={!isActive}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !isActive && styles.inactive]}
+    >
       {children}
     </View>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { TranscriptNavigation } from '../../hooks/useTranscriptNavigation';
 import { selectSummaryRecord } from '../../store/summaries/selectors';
+import { selectTranscriptStatus } from '../../store/transcripts/selectors';
 import { correctSegment } from '../../store/transcripts/thunks';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
@@ -35,6 +36,9 @@ export function TranscriptTab({
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
   const isOutdated = useAppSelector((state) => selectSummaryRecord(state, meeting.id)?.isOutdated);
+  const hasFailed = useAppSelector(
+    (state) => selectTranscriptStatus(state, meeting.id) === 'failed',
+  );
   const [actionsSegmentIndex, setActionsSegmentIndex] = useState<number | null>(null);
   const [editedSegment, setEditedSegment] = useState<Segment | null>(null);
   const [isUpdateOffered, setIsUpdateOffered] = useState(false);
@@ -49,8 +53,18 @@ export function TranscriptTab({
     setIsUpdateOffered(true);
   }
 
+  if (hasFailed) {
+    return (
+      <StatusView
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('detail.transcript.failedTitle')}
+        message={t('detail.transcript.failedMessage')}
+      />
+    );
+  }
   if (items.length === 0 && !isBookmarksOnly) {
-    const isComplete = meeting.endedAt !== null && !meeting.hasPendingAudio;
+    const isComplete = !meeting.hasPendingAudio;
     return (
       <StatusView
         icon={isComplete ? 'chatbubble-ellipses-outline' : 'time-outline'}
@@ -104,7 +118,7 @@ export function TranscriptTab({
         <LineActionsSheet
           meetingId={meeting.id}
           segmentIndex={actionsSegmentIndex}
-          onCorrect={meeting.endedAt === null ? undefined : setEditedSegment}
+          onCorrect={setEditedSegment}
           onClose={() => setActionsSegmentIndex(null)}
         />
       )}

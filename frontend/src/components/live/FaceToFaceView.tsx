@@ -56,7 +56,7 @@ export function FaceToFaceView({ meeting, controls, onClose }: FaceToFaceViewPro
           onPress={onClose}
         />
         <View style={styles.timeAndStatus}>
-          <LiveTimer variant="body" />
+          <LiveTimer variant="body" align="center" />
           <ConnectionStatus />
         </View>
         <IconButton

@@ -32,7 +32,6 @@ export function FollowingList({ items, onOpenActions }: FollowingListProps): Rea
         items={items}
         initialScrollIndex={initialScrollIndex}
         onOpenActions={onOpenActions}
-        contentContainerStyle={styles.content}
       />
       {!isFollowing && (
         <Animated.View entering={FadeIn.duration(durations.fast)} style={styles.jump}>
@@ -53,7 +52,6 @@ export function FollowingList({ items, onOpenActions }: FollowingListProps): Rea
 const createStyles = ({ radii, shadows, spacing }: Theme) =>
   StyleSheet.create({
     container: { flex: 1 },
-    content: { paddingBottom: spacing.md },
     jump: {
       position: 'absolute',
       bottom: spacing.md,

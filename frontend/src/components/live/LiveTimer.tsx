@@ -1,16 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectElapsedSec } from '../../store/live/selectors';
-import type { TextVariant } from '../../styles/typography';
+import { TEXT_VARIANTS } from '../../styles/typography';
 import { formatClock } from '../../utils/format';
 import { AppText } from '../common/AppText';
 
-export function LiveTimer({ variant }: { variant: TextVariant }): ReactNode {
+interface LiveTimerProps {
+  variant: 'title' | 'body';
+  align?: 'center';
+}
+
+const MAX_FONT_SCALE = 1.2;
+/** Be Vietnam Pro has no tabular figures, so the timer reserves the width of its widest digits. */
+const DIGIT_WIDTH_EM = 0.71;
+const COLON_WIDTH_EM = 0.34;
+
+export function LiveTimer({ variant, align }: LiveTimerProps): ReactNode {
   const { t } = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const time = formatClock(useAppSelector(selectElapsedSec));
+  const colonCount = time.split(':').length - 1;
+  const widthEm = (time.length - colonCount) * DIGIT_WIDTH_EM + colonCount * COLON_WIDTH_EM;
 
   return (
     <AppText
@@ -18,14 +31,11 @@ export function LiveTimer({ variant }: { variant: TextVariant }): ReactNode {
       aria-label={t('live.timer', { time })}
       variant={variant}
       weight="bold"
-      lang="en"
-      accessibilityLanguage={undefined}
-      maxFontSizeMultiplier={1.2}
-      style={styles.time}
+      align={align}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={{ minWidth: widthEm * TEXT_VARIANTS[variant].fontSize * fontScale }}
     >
       {time}
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'] } });

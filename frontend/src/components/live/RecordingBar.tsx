@@ -2,12 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectConnectionState } from '../../store/live/selectors';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
 import { Button } from '../common/Button';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { EndMeetingDialog } from '../meetings/EndMeetingDialog';
 import { LevelMeter } from './LevelMeter';
 
 interface RecordingBarProps {
@@ -19,7 +17,6 @@ interface RecordingBarProps {
 export function RecordingBar({ isPaused, onTogglePause, onEnd }: RecordingBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const isConnected = useAppSelector((state) => selectConnectionState(state).kind === 'connected');
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
   return (
@@ -41,15 +38,10 @@ export function RecordingBar({ isPaused, onTogglePause, onEnd }: RecordingBarPro
         onPress={() => setIsConfirmingEnd(true)}
         style={styles.button}
       />
-      <ConfirmDialog
+      <EndMeetingDialog
         isVisible={isConfirmingEnd}
-        isDestructive
-        title={t('live.confirmEnd.title')}
-        message={t(isConnected ? 'live.confirmEnd.message' : 'live.confirmEnd.bufferedMessage')}
-        confirmLabel={t('live.confirmEnd.confirm')}
-        cancelLabel={t('live.confirmEnd.cancel')}
-        onConfirm={onEnd}
-        onCancel={() => setIsConfirmingEnd(false)}
+        onEnd={onEnd}
+        onClose={() => setIsConfirmingEnd(false)}
       />
     </View>
   );

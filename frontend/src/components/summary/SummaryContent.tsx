@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { ignoreReportedError } from '../../store/ignoreReportedError';
 import { selectSummaryRecord } from '../../store/summaries/selectors';
 import { toggleActionItem } from '../../store/summaries/thunks';
 import { selectSegments } from '../../store/transcripts/selectors';
@@ -40,7 +41,7 @@ export function SummaryContent({
 
   function toggleItem(actionId: string): void {
     device.playHaptic('selection');
-    void dispatch(toggleActionItem({ meetingId: meeting.id, actionId }));
+    dispatch(toggleActionItem({ meetingId: meeting.id, actionId })).catch(ignoreReportedError);
   }
 
   return (

@@ -10,17 +10,15 @@ import { selectUploadState } from '../../store/live/selectors';
 import type { SummaryView } from '../../store/summaries/selectors';
 import { requestSummaryInLang, retrySummary } from '../../store/summaries/thunks';
 import { LANGUAGE_NAMES, type Lang } from '../../types/language';
-import type { Meeting } from '../../types/meeting';
 import { formatDuration } from '../../utils/format';
 import { StatusView } from '../common/StatusView';
 
 type Status = ComponentProps<typeof StatusView>;
 
 interface SummaryStatusProps {
-  meeting: Meeting;
+  meetingId: string;
   lang: Lang;
   view: Exclude<SummaryView, { kind: 'ready' }>;
-  onReturnToMeeting: () => void;
 }
 
 /** Failures that the user can act on. All others read as the service not answering. */
@@ -30,22 +28,11 @@ const EXPLAINED_FAILURES: AppErrorCode[] = ['summary_limit', 'translate_limit', 
 const MIN_SHOWN_BACKLOG_SEC = 10;
 
 /** Why there is no summary on screen, and what happens next. */
-export function SummaryStatus({
-  meeting,
-  lang,
-  view,
-  onReturnToMeeting,
-}: SummaryStatusProps): ReactNode {
+export function SummaryStatus({ meetingId, lang, view }: SummaryStatusProps): ReactNode {
   const { t } = useTranslation();
   const interfaceLang = useInterfaceLang();
   const dispatch = useAppDispatch();
-  const upload = useAppSelector((state) => selectUploadState(state, meeting.id));
-  const meetingId = meeting.id;
-
-  function requestSummary(): void {
-    if (meeting.status === 'summaryFailed') void dispatch(retrySummary(meetingId));
-    else void dispatch(requestSummaryInLang({ meetingId, lang }));
-  }
+  const upload = useAppSelector((state) => selectUploadState(state, meetingId));
 
   function getUploadStatus(): Status | null {
     if (!upload) return null;
@@ -66,14 +53,6 @@ export function SummaryStatus({
   }
 
   function getStatus(): Status {
-    if (meeting.endedAt === null) {
-      return {
-        icon: 'mic',
-        title: t('detail.summary.unfinishedTitle'),
-        message: t('detail.summary.unfinishedMessage'),
-        action: { label: t('detail.summary.returnToMeeting'), onPress: onReturnToMeeting },
-      };
-    }
     switch (view.kind) {
       case 'generating':
         return (
@@ -98,7 +77,11 @@ export function SummaryStatus({
           tone: 'error',
           title: t('detail.summary.failedTitle'),
           message: `${reason}\n${t('detail.summary.transcriptIsSafe')}`,
-          action: { label: t('common.retry'), icon: 'refresh', onPress: requestSummary },
+          action: {
+            label: t('common.retry'),
+            icon: 'refresh',
+            onPress: () => dispatch(retrySummary(meetingId)),
+          },
         };
       }
       case 'nothingToSummarise':
@@ -112,7 +95,10 @@ export function SummaryStatus({
           icon: 'language-outline',
           title: t('detail.summary.notRequestedTitle', { language: LANGUAGE_NAMES[lang] }),
           message: t('detail.summary.notRequestedMessage'),
-          action: { label: t('detail.summary.translate'), onPress: requestSummary },
+          action: {
+            label: t('detail.summary.translate'),
+            onPress: () => dispatch(requestSummaryInLang({ meetingId, lang })),
+          },
         };
     }
   }

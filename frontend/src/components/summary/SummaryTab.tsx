@@ -18,7 +18,6 @@ interface SummaryTabProps {
   langChoice: SummaryLangChoice;
   query: string;
   onShowSegment: (segmentIndex: number) => void;
-  onReturnToMeeting: () => void;
 }
 
 export function SummaryTab({
@@ -26,7 +25,6 @@ export function SummaryTab({
   langChoice: { langs, lang, selectLang },
   query,
   onShowSegment,
-  onReturnToMeeting,
 }: SummaryTabProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -62,12 +60,7 @@ export function SummaryTab({
           onShowSegment={onShowSegment}
         />
       ) : (
-        <SummaryStatus
-          meeting={meeting}
-          lang={lang}
-          view={view}
-          onReturnToMeeting={onReturnToMeeting}
-        />
+        <SummaryStatus meetingId={meeting.id} lang={lang} view={view} />
       )}
     </>
   );

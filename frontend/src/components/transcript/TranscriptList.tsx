@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, type ReactNode, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { ScrollHandlers } from '../../hooks/useFollowLatest';
@@ -14,10 +15,7 @@ export type TranscriptListRef = FlashListRef<TranscriptItem>;
 interface TranscriptListProps
   extends
     ScrollHandlers,
-    Pick<
-      FlashListProps<TranscriptItem>,
-      'initialScrollIndex' | 'initialScrollIndexParams' | 'contentContainerStyle'
-    > {
+    Pick<FlashListProps<TranscriptItem>, 'initialScrollIndex' | 'initialScrollIndexParams'> {
   ref: Ref<TranscriptListRef>;
   items: TranscriptItem[];
   query?: string;
@@ -63,6 +61,10 @@ export function TranscriptList({
       renderItem={renderItem}
       keyExtractor={getItemKey}
       keyboardDismissMode="on-drag"
+      style={styles.list}
     />
   );
 }
+
+// The last row's divider coincides with the border of the bar beneath the list.
+const styles = StyleSheet.create({ list: { marginBottom: -1 } });

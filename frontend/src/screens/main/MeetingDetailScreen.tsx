@@ -19,12 +19,6 @@ export function MeetingDetailScreen({
 
   if (!meeting) return <Screen>{null}</Screen>;
   return (
-    <DetailView
-      key={meeting.id}
-      meeting={meeting}
-      params={params}
-      onBack={navigation.goBack}
-      onReturnToMeeting={() => navigation.replace('Live')}
-    />
+    <DetailView key={meeting.id} meeting={meeting} params={params} onBack={navigation.goBack} />
   );
 }

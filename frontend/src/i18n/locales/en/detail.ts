@@ -65,7 +65,7 @@ export const detail = {
     owner: 'Owner: {{owner}}',
     dueDate: 'Due: {{dueDate}}',
     incomplete: 'Part of this meeting wasn’t captured, so the summary may miss something.',
-    outdated: 'You corrected the transcript after this summary was made.',
+    outdated: 'The transcript has been corrected.',
     update: 'Update summary',
     generatingTitle: 'Generating summary…',
     generatingMessage: 'You can read the transcript meanwhile.',
@@ -84,8 +84,5 @@ export const detail = {
     notRequestedTitle: 'No summary in {{language}} yet',
     notRequestedMessage: 'Tolka translates the summary once and keeps it on this phone.',
     translate: 'Translate summary',
-    unfinishedTitle: 'This meeting hasn’t ended',
-    unfinishedMessage: 'The summary is written when you end it.',
-    returnToMeeting: 'Return to meeting',
   },
 } as const;

@@ -68,7 +68,7 @@ export const detail: Translation<typeof en> = {
     owner: 'Phụ trách: {{owner}}',
     dueDate: 'Hạn: {{dueDate}}',
     incomplete: 'Một phần cuộc họp không được ghi lại nên bản tóm tắt có thể còn thiếu.',
-    outdated: 'Bạn đã sửa bản ghi sau khi bản tóm tắt này được tạo.',
+    outdated: 'Bản ghi đã được sửa.',
     update: 'Cập nhật tóm tắt',
     generatingTitle: 'Đang tạo bản tóm tắt…',
     generatingMessage: 'Trong lúc chờ, bạn có thể đọc bản ghi.',
@@ -87,8 +87,5 @@ export const detail: Translation<typeof en> = {
     notRequestedTitle: 'Chưa có bản tóm tắt bằng {{language}}',
     notRequestedMessage: 'Tolka chỉ dịch bản tóm tắt một lần rồi lưu trên điện thoại này.',
     translate: 'Dịch bản tóm tắt',
-    unfinishedTitle: 'Cuộc họp chưa kết thúc',
-    unfinishedMessage: 'Bản tóm tắt sẽ được viết khi bạn kết thúc cuộc họp.',
-    returnToMeeting: 'Quay lại cuộc họp',
   },
 };

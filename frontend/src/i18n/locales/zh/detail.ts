@@ -68,7 +68,7 @@ export const detail: Translation<typeof en> = {
     owner: '负责人：{{owner}}',
     dueDate: '期限：{{dueDate}}',
     incomplete: '这场会议有部分内容未能录下，摘要可能有遗漏。',
-    outdated: '生成这份摘要后，你更正过记录。',
+    outdated: '记录已更正。',
     update: '更新摘要',
     generatingTitle: '正在生成摘要…',
     generatingMessage: '你可以先查看记录。',
@@ -86,8 +86,5 @@ export const detail: Translation<typeof en> = {
     notRequestedTitle: '还没有 {{language}} 摘要',
     notRequestedMessage: '摘要只需翻译一次，之后会保存在这部手机上。',
     translate: '翻译摘要',
-    unfinishedTitle: '会议尚未结束',
-    unfinishedMessage: '结束会议后即会生成摘要。',
-    returnToMeeting: '返回会议',
   },
 };

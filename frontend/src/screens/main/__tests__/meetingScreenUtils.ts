@@ -1,0 +1,60 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { createFakeServices } from '../../../../test/createFakeServices';
+import {
+  createSampleMeeting,
+  type SampleMeetingOptions,
+} from '../../../../test/createSampleMeeting';
+import { renderSignedInApp } from '../../../../test/renderApp';
+import type { UserProfile } from '../../../types/profile';
+
+export const TITLE = 'Packaging supplier call';
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function selectTab(name: string) {
+  await fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function openLineActions(text: string) {
+  await fireEvent(await screen.findByText(text), 'longPress');
+}
+
+/** Returns a function that presses Android's back button. Call it before rendering. */
+export function mockBackButton() {
+  const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
+    handlers.add(handler);
+    return { remove: () => void handlers.delete(handler) };
+  });
+  return () => act(() => [...handlers].reverse().some((handler) => handler({} as never)));
+}
+
+export async function openMeeting(
+  options: SampleMeetingOptions = {},
+  profile: Partial<UserProfile> = {},
+  services = createFakeServices(),
+) {
+  const meetings = [createSampleMeeting(options)];
+  const app = await renderSignedInApp({ profile, meetings }, services);
+  await fireEvent.press(await screen.findByText(TITLE));
+  return app;
+}
+
+export async function resumeRecording() {
+  await pressButton('Resume');
+  await screen.findByText('Connected');
+}
+
+/** Opens Live on a recording meeting that has no lines unless `segmentCount` is given. */
+export async function openRecordingMeeting(
+  options: SampleMeetingOptions = {},
+  profile: Partial<UserProfile> = {},
+) {
+  const app = await openMeeting({ status: 'paused', segmentCount: 0, ...options }, profile);
+  await resumeRecording();
+  return app;
+}
