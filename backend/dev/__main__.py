@@ -32,6 +32,11 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--api-only", action="store_true", help="start neither the worker nor the fake processors"
     )
+    parser.add_argument(
+        "--fakes-only",
+        action="store_true",
+        help="ignore the configured processors, SMTP server and sign-in providers",
+    )
     return parser.parse_args()
 
 
@@ -95,7 +100,7 @@ async def run_services(
 
 def main() -> None:
     arguments = parse_arguments()
-    environment = apply_dev_defaults(arguments.processor_port)
+    environment = apply_dev_defaults(arguments.processor_port, fakes_only=arguments.fakes_only)
     try:
         settings = Settings()
         check_port(arguments.host, arguments.port, "--port")
@@ -105,6 +110,8 @@ def main() -> None:
         prepare_database(settings.database_url, "DATABASE_URL")
     except (PrerequisiteError, ValidationError) as error:
         sys.exit(str(error))
+    if arguments.fakes_only:
+        settings.apple_client_id = settings.google_client_id = None
     if failures := asyncio.run(run_services(arguments, environment, settings)):
         sys.exit(failures[0])
 

@@ -13,6 +13,7 @@ from app.core.config import ENV_FILE
 
 SECRET_KEY_FILE = Path(__file__).with_name(".secret-key")
 LOOPBACK_HOST = "127.0.0.1"
+OUTSIDE_SERVICE_PREFIXES = ("TRANSCRIPTION_", "CHAT_", "TRANSLATION_", "SUMMARY_", "SMTP_")
 
 LOCAL_DEFAULTS = {
     "DATABASE_URL": "postgresql://localhost:5432/tolka",
@@ -57,9 +58,15 @@ class DevEnvironment:
     uses_inbox: bool
 
 
-def apply_dev_defaults(processor_port: int) -> DevEnvironment:
+def apply_dev_defaults(processor_port: int, *, fakes_only: bool = False) -> DevEnvironment:
     """Add the defaults to os.environ, where Settings and child processes read them."""
     configured = read_configured_values()
+    if fakes_only:
+        configured = {
+            name: value
+            for name, value in configured.items()
+            if not name.startswith(OUTSIDE_SERVICE_PREFIXES)
+        }
     fake_processor_values = build_fake_processor_values(configured, processor_port)
     defaults = LOCAL_DEFAULTS | fake_processor_values | {"SECRET_KEY": load_secret_key()}
     os.environ.update({name: defaults[name] for name in defaults.keys() - configured.keys()})

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from pydantic import Field, StringConstraints, field_validator
+from pydantic import Field, StrictInt, StringConstraints, field_validator
 
 from app.schemas.base import CamelModel, Lang
 from app.schemas.glossary import Glossary
@@ -16,14 +16,14 @@ SummaryText = Annotated[str, StringConstraints(max_length=MAX_SUMMARY_TEXT_LENGT
 
 
 class SummarySegment(CamelModel):
-    index: int = Field(ge=0)
+    index: StrictInt = Field(ge=0)
     original_text: str = Field(max_length=MAX_SEGMENT_TEXT_LENGTH)
 
 
 class Topic(CamelModel):
     title: SummaryText
     points: list[SummaryText]
-    segment_index: int | None = Field(description="The segment where the topic starts.")
+    segment_index: StrictInt | None = Field(description="The segment where the topic starts.")
 
 
 class ActionItem(CamelModel):
@@ -32,7 +32,7 @@ class ActionItem(CamelModel):
     due_date: SummaryText | None = Field(
         description="In the speaker's words; null unless it was said."
     )
-    segment_index: int | None = Field(description="The segment where it was agreed.")
+    segment_index: StrictInt | None = Field(description="The segment where it was agreed.")
 
 
 class SummaryContent(CamelModel):

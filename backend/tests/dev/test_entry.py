@@ -8,7 +8,7 @@ import psutil
 import pytest
 
 from dev.seed import DEMO_EMAIL, DEMO_PASSWORD
-from tests.accounts import log_in
+from tests.accounts import build_auth_headers, log_in
 from tests.processes import START_TIMEOUT_SECONDS, build_environment, run_module, wait_until_healthy
 from tests.servers import find_free_port
 
@@ -23,7 +23,12 @@ def run_dev_entry(settings, database, redis, log_path):
     @asynccontextmanager
     async def run_dev_entry(port=None, **overrides):
         port = port or find_free_port()
-        arguments = ["dev", f"--port={port}", f"--processor-port={find_free_port()}"]
+        arguments = [
+            "dev",
+            "--fakes-only",
+            f"--port={port}",
+            f"--processor-port={find_free_port()}",
+        ]
         async with (
             run_module(arguments, build_environment(settings) | overrides, log_path) as process,
             httpx.AsyncClient(base_url=f"http://127.0.0.1:{port}", timeout=60) as client,
@@ -37,11 +42,17 @@ async def wait_for_exit(process):
     return await asyncio.wait_for(process.wait(), START_TIMEOUT_SECONDS)
 
 
-async def test_demo_login_is_seeded(run_dev_entry):
+async def test_demo_login_gets_a_summary_from_the_worker_and_the_fakes(run_dev_entry):
+    request = {"summaryLang": "en", "segments": [{"index": 0, "originalText": "Hello team."}]}
+
     async with run_dev_entry() as (process, client):
         await wait_until_healthy(client, process)
 
-        assert (await log_in(client, DEMO_EMAIL, DEMO_PASSWORD)).status_code == 200
+        tokens = (await log_in(client, DEMO_EMAIL, DEMO_PASSWORD)).json()
+        headers = build_auth_headers(tokens["access_token"])
+        response = await client.post("/summary", json=request, headers=headers)
+
+    assert response.json()["topics"]
 
 
 @pytest.mark.parametrize("stop_signal", [signal.SIGINT, signal.SIGTERM])

@@ -39,6 +39,14 @@ def test_one_real_processor_is_combined_with_a_fake():
     assert os.environ["CHAT_BASE_URL"] == FAKE_URL
 
 
+def test_fakes_only_overrides_the_env_file_and_the_environment(env_file):
+    env_file.write_text(f"TRANSCRIPTION_BASE_URL={REAL_URL}\nSMTP_HOST=mail.example.com\n")
+    os.environ["CHAT_BASE_URL"] = REAL_URL
+
+    assert apply_dev_defaults(8001, fakes_only=True).uses_inbox
+    assert os.environ["TRANSCRIPTION_BASE_URL"] == os.environ["CHAT_BASE_URL"] == FAKE_URL
+
+
 def test_secret_key_survives_a_restart():
     apply_dev_defaults(8001)
     first_key = os.environ.pop("SECRET_KEY")
