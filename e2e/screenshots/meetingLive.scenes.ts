@@ -186,6 +186,8 @@ defineScenes({
     async act(context) {
       await resumeLive(context);
       await context.page.getByTestId('segment-39').hover();
+      // A wheel has no drag, so it counts as the reader's only once the layout has settled.
+      await context.page.waitForTimeout(1500);
       await context.page.mouse.wheel(0, -900);
       await waitForText(context, context.t('live.jumpToLatest'));
     },

@@ -5,6 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 /** Within this many points of the end, the reader counts as being at the latest line. */
 const END_THRESHOLD = 48;
+/** For this long after a resize, the list corrects its own offset, which can move it up. */
+const LAYOUT_SETTLE_MS = 500;
 
 export type ScrollHandlers = Pick<
   ScrollViewProps,
@@ -27,7 +29,8 @@ export function useFollowLatest<Item>(listRef: RefObject<FlashListRef<Item> | nu
   const [isFollowing, setIsFollowing] = useState(true);
   const isReducedMotion = useReducedMotion();
   const isDragging = useRef(false);
-  const previousScroll = useRef({ offset: 0, contentHeight: 0 });
+  const previousOffset = useRef(0);
+  const layoutSettlesAt = useRef(0);
 
   return useMemo(() => {
     function scrollToEnd(): void {
@@ -35,26 +38,29 @@ export function useFollowLatest<Item>(listRef: RefObject<FlashListRef<Item> | nu
     }
 
     function handleResize(): void {
+      layoutSettlesAt.current = Date.now() + LAYOUT_SETTLE_MS;
       if (isFollowing && !isDragging.current) scrollToEnd();
     }
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-      const offset = nativeEvent.contentOffset.y;
-      const contentHeight = nativeEvent.contentSize.height;
-      const distanceToEnd = contentHeight - offset - nativeEvent.layoutMeasurement.height;
-      // The list also moves up when it corrects estimated row heights, which resizes the content.
-      const isMovedByReader =
-        isDragging.current || contentHeight === previousScroll.current.contentHeight;
-      const isScrollingUp = isMovedByReader && offset < previousScroll.current.offset;
-      previousScroll.current = { offset, contentHeight };
+      const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+      const isAtEnd =
+        contentSize.height - contentOffset.y - layoutMeasurement.height <= END_THRESHOLD;
+      const isMovingUp = contentOffset.y < previousOffset.current;
+      previousOffset.current = contentOffset.y;
 
-      if (distanceToEnd <= END_THRESHOLD) setIsFollowing(true);
-      else if (isScrollingUp) setIsFollowing(false);
+      if (isAtEnd) return setIsFollowing(true);
+      if (!isMovingUp || !isFollowing) return;
+      // A screen reader or a keyboard scrolls without a drag.
+      const isMovedByReader = isDragging.current || Date.now() >= layoutSettlesAt.current;
+      if (isMovedByReader) setIsFollowing(false);
+      else scrollToEnd();
     }
 
     return {
       isFollowing,
       jumpToLatest: () => {
+        layoutSettlesAt.current = Date.now() + LAYOUT_SETTLE_MS;
         setIsFollowing(true);
         scrollToEnd();
       },
@@ -65,6 +71,8 @@ export function useFollowLatest<Item>(listRef: RefObject<FlashListRef<Item> | nu
         },
         onScrollEndDrag: () => {
           isDragging.current = false;
+          // The momentum that follows is the reader's too.
+          layoutSettlesAt.current = 0;
         },
         onContentSizeChange: handleResize,
         onLayout: handleResize,

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_HEIGHT = 540;
+const MIN_REGULAR_HEIGHT = 600;
 
-/** True when large text on a short screen would let the bars crowd out the content. */
+/** True when a short screen or large text would let the bars crowd out the content. */
 export function useIsCompactLayout(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < MIN_REGULAR_HEIGHT;

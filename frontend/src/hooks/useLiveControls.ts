@@ -4,6 +4,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { selectPauseReason } from '../store/live/selectors';
 import { changeLanguages, endMeeting, pauseMeeting, resumeMeeting } from '../store/live/thunks';
 import type { Lang, LanguagePair } from '../types/language';
+import { setPairSide } from '../utils/languagePair';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 export interface LiveControls {
@@ -12,12 +13,11 @@ export interface LiveControls {
   isMicrophoneDenied: boolean;
   togglePause: () => void;
   swapLanguages: () => void;
-  /** Choosing the other side's language swaps the pair, so the sides always differ. */
   setLanguage: (side: keyof LanguagePair, lang: Lang) => void;
   end: () => void;
 }
 
-export function useLiveControls({ sourceLang, targetLang }: LanguagePair): LiveControls {
+export function useLiveControls(pair: LanguagePair): LiveControls {
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const isPaused = useAppSelector((state) => selectPauseReason(state) !== null);
@@ -28,15 +28,9 @@ export function useLiveControls({ sourceLang, targetLang }: LanguagePair): LiveC
     else await dispatch(pauseMeeting());
   }
 
-  function swapLanguages(): void {
+  function applyPair(nextPair: LanguagePair): void {
     device.playHaptic('selection');
-    void dispatch(changeLanguages({ sourceLang: targetLang, targetLang: sourceLang }));
-  }
-
-  function setLanguage(side: keyof LanguagePair, lang: Lang): void {
-    const pair = { sourceLang, targetLang, [side]: lang };
-    if (pair.sourceLang === pair.targetLang) swapLanguages();
-    else void dispatch(changeLanguages(pair));
+    void dispatch(changeLanguages(nextPair));
   }
 
   function end(): void {
@@ -44,5 +38,12 @@ export function useLiveControls({ sourceLang, targetLang }: LanguagePair): LiveC
     void dispatch(endMeeting());
   }
 
-  return { isPaused, isMicrophoneDenied, togglePause, swapLanguages, setLanguage, end };
+  return {
+    isPaused,
+    isMicrophoneDenied,
+    togglePause,
+    swapLanguages: () => applyPair({ sourceLang: pair.targetLang, targetLang: pair.sourceLang }),
+    setLanguage: (side, lang) => applyPair(setPairSide(pair, side, lang)),
+    end,
+  };
 }

@@ -7,6 +7,7 @@ import { requestSummaryInLang } from '../store/summaries/thunks';
 import { LANGS, type Lang } from '../types/language';
 import type { Meeting } from '../types/meeting';
 import type { Summary } from '../types/summary';
+import { formatActionItem } from '../utils/text';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 export interface SummaryLangChoice {
@@ -46,7 +47,7 @@ export function useSummaryLang(meeting: Meeting, initialQuery = ''): SummaryLang
 function matchesQuery({ topics, actionItems = [] }: Summary, query: string): boolean {
   const texts = [
     ...topics.flatMap(({ title, points }) => [title, ...points]),
-    ...actionItems.map(({ text }) => text),
+    ...actionItems.map(formatActionItem),
   ];
   return texts.some((text) => findMatchRanges(text, query).length > 0);
 }

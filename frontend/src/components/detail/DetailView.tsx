@@ -41,9 +41,9 @@ export function DetailView({ meeting, params, onBack }: DetailViewProps): ReactN
   const isLoading = useAppSelector(
     (state) => selectTranscriptStatus(state, meeting.id) === 'loading',
   );
-  const navigation = useTranscriptNavigation(meeting.id, params);
+  const transcript = useTranscriptNavigation(meeting.id, params);
   const langChoice = useSummaryLang(meeting, params.query);
-  const { searchText, setSearchText } = navigation;
+  const { searchText, setSearchText } = transcript;
   useOpenTranscript(meeting.id);
 
   function openSearch(): void {
@@ -52,7 +52,7 @@ export function DetailView({ meeting, params, onBack }: DetailViewProps): ReactN
   }
 
   function showSegment(segmentIndex: number): void {
-    navigation.showSegment(segmentIndex);
+    transcript.showSegment(segmentIndex);
     setTab('transcript');
   }
 
@@ -91,7 +91,7 @@ export function DetailView({ meeting, params, onBack }: DetailViewProps): ReactN
             <TabPanel isActive={tab === 'transcript'}>
               <TranscriptTab
                 meeting={meeting}
-                navigation={navigation}
+                transcript={transcript}
                 onShowSummary={() => setTab('summary')}
               />
             </TabPanel>
@@ -99,7 +99,7 @@ export function DetailView({ meeting, params, onBack }: DetailViewProps): ReactN
               <SummaryTab
                 meeting={meeting}
                 langChoice={langChoice}
-                query={navigation.query}
+                query={transcript.query}
                 onShowSegment={showSegment}
               />
             </TabPanel>

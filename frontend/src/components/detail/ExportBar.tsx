@@ -7,7 +7,7 @@ import type { Lang } from '../../types/language';
 import { useCommand } from '../../hooks/useCommand';
 import { Button } from '../common/Button';
 import { InlineMessage } from '../common/InlineMessage';
-import { BottomBar } from '../transcript/BottomBar';
+import { BottomBar } from '../common/BottomBar';
 
 interface ExportBarProps {
   meetingId: string;

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { useCommand } from '../../hooks/useCommand';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { DiscardDialog } from '../common/DiscardDialog';
 import { FormField } from '../common/FormField';
 import { InlineMessage } from '../common/InlineMessage';
 
@@ -75,18 +75,11 @@ export function TextEditSheet({
         />
         {errorMessage && <InlineMessage message={errorMessage} />}
       </BottomSheet>
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          isVisible
-          isDestructive
-          title={t('detail.discard.title')}
-          message={t('detail.discard.message')}
-          confirmLabel={t('detail.discard.confirm')}
-          cancelLabel={t('detail.discard.cancel')}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
+      <DiscardDialog
+        isVisible={isConfirmingDiscard}
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirmingDiscard(false)}
+      />
     </>
   );
 }

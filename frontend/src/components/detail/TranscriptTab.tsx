@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { TranscriptNavigation } from '../../hooks/useTranscriptNavigation';
-import { selectSummaryRecord } from '../../store/summaries/selectors';
 import { selectTranscriptStatus } from '../../store/transcripts/selectors';
 import { correctSegment } from '../../store/transcripts/thunks';
 import type { Theme } from '../../styles/theme';
@@ -23,26 +22,25 @@ import { TextEditSheet } from './TextEditSheet';
 
 interface TranscriptTabProps {
   meeting: Meeting;
-  navigation: TranscriptNavigation;
+  transcript: TranscriptNavigation;
   onShowSummary: () => void;
 }
 
 export function TranscriptTab({
   meeting,
-  navigation,
+  transcript,
   onShowSummary,
 }: TranscriptTabProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
-  const isOutdated = useAppSelector((state) => selectSummaryRecord(state, meeting.id)?.isOutdated);
   const hasFailed = useAppSelector(
     (state) => selectTranscriptStatus(state, meeting.id) === 'failed',
   );
   const [actionsSegmentIndex, setActionsSegmentIndex] = useState<number | null>(null);
   const [editedSegment, setEditedSegment] = useState<Segment | null>(null);
-  const [isUpdateOffered, setIsUpdateOffered] = useState(false);
-  const { segments, isBookmarksOnly, query } = navigation;
+  const [isUpdateOffered, setIsUpdateOffered] = useState(true);
+  const { segments, isBookmarksOnly, query } = transcript;
   const items = useMemo(
     () => (isBookmarksOnly ? segments : insertGaps(segments, meeting.gaps)),
     [isBookmarksOnly, meeting.gaps, segments],
@@ -78,28 +76,25 @@ export function TranscriptTab({
 
   return (
     <View style={styles.tab}>
-      {isUpdateOffered && isOutdated && (
+      {isUpdateOffered && (
         <UpdateSummaryBanner
           isFullWidth
           meetingId={meeting.id}
-          onUpdateStarted={() => {
-            setIsUpdateOffered(false);
-            onShowSummary();
-          }}
+          onUpdateStarted={onShowSummary}
           onDismiss={() => setIsUpdateOffered(false)}
         />
       )}
       {query !== '' && (
         <MatchNavigator
-          matchCount={navigation.matchCount}
-          matchPosition={navigation.matchPosition}
-          onMove={navigation.moveToMatch}
+          matchCount={transcript.matchCount}
+          matchPosition={transcript.matchPosition}
+          onMove={transcript.moveToMatch}
         />
       )}
       {(query === '' || isBookmarksOnly) && (
         <TranscriptToolbar
           isBookmarksOnly={isBookmarksOnly}
-          onChangeBookmarksOnly={navigation.setIsBookmarksOnly}
+          onChangeBookmarksOnly={transcript.setIsBookmarksOnly}
         />
       )}
       {items.length === 0 ? (
@@ -109,8 +104,8 @@ export function TranscriptTab({
           key={String(isBookmarksOnly)}
           items={items}
           query={query}
-          focusedSegmentIndex={navigation.focusedSegmentIndex}
-          focusRequestCount={navigation.focusRequestCount}
+          focusedSegmentIndex={transcript.focusedSegmentIndex}
+          focusRequestCount={transcript.focusRequestCount}
           onOpenActions={setActionsSegmentIndex}
         />
       )}

@@ -6,8 +6,8 @@ import { useLiveStatus } from '../../hooks/useLiveStatus';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
 import { LANGUAGE_NAMES, type Lang } from '../../types/language';
-import { getItemKey, isSegment, type TranscriptItem } from '../../utils/transcriptItems';
 import { getTextInLang } from '../../utils/text';
+import { getItemKey, isSegment, type TranscriptItem } from '../../utils/transcriptItems';
 import { AppText } from '../common/AppText';
 import { FaceToFaceLine } from './FaceToFaceLine';
 
@@ -67,7 +67,7 @@ export function FaceToFacePane({ items, lang }: FaceToFacePaneProps): ReactNode 
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    pane: { flex: 1 },
+    pane: { flex: 1, overflow: 'hidden' },
     empty: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.xl },
     caption: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
@@ -14,27 +14,34 @@ interface RecordingBarProps {
   onEnd: () => void;
 }
 
+const MAX_FONT_SCALE = 1.2;
+/** Below this width, the Vietnamese labels do not fit beside their icons. */
+const MIN_WIDTH_FOR_ICONS = 350;
+
 export function RecordingBar({ isPaused, onTogglePause, onEnd }: RecordingBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / Math.min(fontScale, MAX_FONT_SCALE) >= MIN_WIDTH_FOR_ICONS;
+  const pauseIcon = isPaused ? 'play' : 'pause';
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
   return (
     <View style={styles.bar}>
       <Button
         variant={isPaused ? 'primary' : 'secondary'}
-        icon={isPaused ? 'play' : 'pause'}
+        icon={hasIcons ? pauseIcon : undefined}
         label={t(isPaused ? 'live.resume' : 'live.pause')}
-        maxFontScale={1.2}
+        maxFontScale={MAX_FONT_SCALE}
         onPress={onTogglePause}
         style={styles.button}
       />
       <LevelMeter isPaused={isPaused} />
       <Button
         variant="danger"
-        icon="stop"
+        icon={hasIcons ? 'stop' : undefined}
         label={t('live.end')}
-        maxFontScale={1.2}
+        maxFontScale={MAX_FONT_SCALE}
         onPress={() => setIsConfirmingEnd(true)}
         style={styles.button}
       />

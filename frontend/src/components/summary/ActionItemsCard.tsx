@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { findMatchRanges } from '../../services/search/matching';
 import type { Theme } from '../../styles/theme';
+import { TEXT_VARIANTS } from '../../styles/typography';
 import { useStyles } from '../../styles/useTheme';
 import { LANGUAGE_TAGS, type Lang } from '../../types/language';
 import type { ActionItem } from '../../types/summary';
@@ -31,6 +32,7 @@ export function ActionItemsCard({
   // The card is part of the summary, so its own words are in the summary's language too.
   const t = useTranslation().i18n.getFixedT(lang);
   const styles = useStyles(createStyles);
+  const firstLineHeight = TEXT_VARIANTS.body.lineHeight * useWindowDimensions().fontScale;
 
   function renderFact(icon: IconName, text: string): ReactNode {
     return (
@@ -70,7 +72,9 @@ export function ActionItemsCard({
             onPress={() => onToggle(id)}
             style={styles.item}
           >
-            <Icon name={isCompleted ? 'checkbox' : 'square-outline'} size={24} color="primary" />
+            <View style={[styles.checkbox, { height: firstLineHeight }]}>
+              <Icon name={isCompleted ? 'checkbox' : 'square-outline'} size={24} color="primary" />
+            </View>
             <View style={styles.texts}>
               <HighlightedText
                 text={text}
@@ -103,6 +107,7 @@ const createStyles = ({ radii, spacing, touchTarget }: Theme) =>
       paddingVertical: spacing.sm,
       borderRadius: radii.input,
     },
+    checkbox: { justifyContent: 'center' },
     texts: { flex: 1 },
     completed: { textDecorationLine: 'line-through' },
     facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },

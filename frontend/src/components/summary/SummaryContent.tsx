@@ -46,7 +46,7 @@ export function SummaryContent({
 
   return (
     <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
-      {record?.isOutdated && <UpdateSummaryBanner meetingId={meeting.id} />}
+      <UpdateSummaryBanner meetingId={meeting.id} />
       {isIncomplete && (
         <Banner
           tone="warning"
@@ -79,5 +79,5 @@ export function SummaryContent({
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+    content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
   });

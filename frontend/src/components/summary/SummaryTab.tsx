@@ -69,5 +69,5 @@ export function SummaryTab({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     chipBar: { flexGrow: 0, flexShrink: 0 },
-    chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+    chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   });

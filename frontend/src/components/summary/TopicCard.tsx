@@ -46,15 +46,13 @@ export function TopicCard({
           style={styles.title}
         />
         {firstSegment && (
-          <View style={styles.link}>
-            <Chip
-              label={time}
-              lang="en"
-              icon="return-down-forward"
-              accessibilityLabel={t('detail.summary.goToLine', { time })}
-              onPress={() => onShowSegment(firstSegment.index)}
-            />
-          </View>
+          <Chip
+            label={time}
+            lang="en"
+            icon="return-down-forward"
+            accessibilityLabel={t('detail.summary.goToLine', { time })}
+            onPress={() => onShowSegment(firstSegment.index)}
+          />
         )}
       </View>
       {topic.points.map((point, position) => (
@@ -82,12 +80,11 @@ const createStyles = ({ spacing }: Theme) =>
     header: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'flex-start',
+      alignItems: 'center',
       columnGap: spacing.md,
       marginBottom: -spacing.sm,
     },
     title: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 11 },
-    link: { flexShrink: 0 },
     point: { flexDirection: 'row', gap: 10 },
     pointText: { flex: 1 },
   });

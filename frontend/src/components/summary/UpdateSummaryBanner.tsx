@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../contexts/ToastContext';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { getErrorCode } from '../../services/api/errors';
+import { selectMeetingById } from '../../store/meetings/selectors';
+import { selectSummaryRecord } from '../../store/summaries/selectors';
 import { regenerateSummary } from '../../store/summaries/thunks';
+import { selectHasUntranslatedLines } from '../../store/transcripts/selectors';
+import type { RootState } from '../../store/types';
 import { Banner } from '../common/Banner';
 
 interface UpdateSummaryBannerProps {
@@ -15,7 +19,16 @@ interface UpdateSummaryBannerProps {
   onDismiss?: () => void;
 }
 
-/** Offers a new summary after a line was corrected. */
+function selectUpdateReason(
+  state: RootState,
+  meetingId: string,
+): 'outdated' | 'untranslated' | null {
+  if (selectMeetingById(state, meetingId)?.status !== 'summarized') return null;
+  if (selectSummaryRecord(state, meetingId)?.isOutdated) return 'outdated';
+  return selectHasUntranslatedLines(state, meetingId) ? 'untranslated' : null;
+}
+
+/** Offers a new summary when there is a reason for one. Making it also fills in translations. */
 export function UpdateSummaryBanner({
   meetingId,
   onUpdateStarted,
@@ -24,6 +37,8 @@ export function UpdateSummaryBanner({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const reason = useAppSelector((state) => selectUpdateReason(state, meetingId));
+  if (!reason) return null;
 
   function updateSummary(): void {
     onUpdateStarted?.();
@@ -37,7 +52,7 @@ export function UpdateSummaryBanner({
       {...bannerProps}
       tone="info"
       icon="sparkles-outline"
-      message={t('detail.summary.outdated')}
+      message={t(`detail.summary.${reason}`)}
       action={{ label: t('detail.summary.update'), onPress: updateSummary }}
     />
   );

@@ -13,7 +13,7 @@ import { StatusView } from '../../components/common/StatusView';
 import { DeleteTermDialog } from '../../components/settings/DeleteTermDialog';
 import { GlossaryEntryCard } from '../../components/settings/GlossaryEntryCard';
 import { GlossaryEntrySheet } from '../../components/settings/GlossaryEntrySheet';
-import { BottomBar } from '../../components/transcript/BottomBar';
+import { BottomBar } from '../../components/common/BottomBar';
 import { MAX_GLOSSARY_ENTRIES } from '../../config/limits';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { getErrorMessage } from '../../i18n/errorMessages';

@@ -11,12 +11,6 @@ export const detail = {
   rename: 'Rename',
   renameTitle: 'Rename meeting',
   titleLabel: 'Title',
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you typed hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   search: {
     open: 'Search this meeting',
     close: 'Close search',
@@ -66,6 +60,7 @@ export const detail = {
     dueDate: 'Due: {{dueDate}}',
     incomplete: 'Part of this meeting wasn’t captured, so the summary may miss something.',
     outdated: 'The transcript has been corrected.',
+    untranslated: 'Some lines aren’t translated yet.',
     update: 'Update summary',
     generatingTitle: 'Generating summary…',
     generatingMessage: 'You can read the transcript meanwhile.',

@@ -32,7 +32,7 @@ export const live: Translation<typeof en> = {
   },
   banner: {
     reconnecting: 'Đang kết nối lại… âm thanh đang được lưu tạm',
-    catchingUp: 'Đã có kết nối. Đang chép lại phần vừa nói',
+    catchingUp: 'Đã có mạng. Đang bắt kịp…',
     behind: 'Sóng yếu. Phụ đề đang bị chậm',
     serviceUnavailable: 'Dịch vụ chép lời đang gián đoạn. Âm thanh được lưu tạm trong lúc thử lại',
     connection_limit: 'Tài khoản này đang có quá nhiều cuộc họp. Âm thanh đang được lưu tạm',

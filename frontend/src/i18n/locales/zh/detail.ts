@@ -14,12 +14,6 @@ export const detail: Translation<typeof en> = {
   rename: '重命名',
   renameTitle: '重命名会议',
   titleLabel: '标题',
-  discard: {
-    title: '放弃修改？',
-    message: '你输入的内容尚未保存。',
-    confirm: '放弃',
-    cancel: '继续编辑',
-  },
   search: {
     open: '在本场会议中搜索',
     close: '关闭搜索',
@@ -69,6 +63,7 @@ export const detail: Translation<typeof en> = {
     dueDate: '期限：{{dueDate}}',
     incomplete: '这场会议有部分内容未能录下，摘要可能有遗漏。',
     outdated: '记录已更正。',
+    untranslated: '有些句子尚未翻译。',
     update: '更新摘要',
     generatingTitle: '正在生成摘要…',
     generatingMessage: '你可以先查看记录。',

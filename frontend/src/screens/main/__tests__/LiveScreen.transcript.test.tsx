@@ -87,6 +87,15 @@ describe('following', () => {
     expect(screen.queryByRole('button', { name: 'Jump to latest' })).toBeNull();
   });
 
+  it('keeps following when a resize moves the list up', async () => {
+    await openRecordingMeeting({ segmentCount: 40 });
+    await scrollTranscript(3100);
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await fireEvent(screen.getByTestId('transcript'), 'contentSizeChange', 400, 4000);
+    await scrollTranscript(2000);
+    expect(screen.queryByRole('button', { name: 'Jump to latest' })).toBeNull();
+  });
+
   it('keeps following while it scrolls down to a burst of new lines', async () => {
     await openRecordingMeeting({ segmentCount: 40 });
     await scrollTranscript(1000);

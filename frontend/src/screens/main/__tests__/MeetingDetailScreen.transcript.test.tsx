@@ -85,6 +85,13 @@ describe('bookmarks', () => {
   });
 });
 
+it('fills in a missing translation when the offered update is accepted', async () => {
+  await openMeeting({ script: [{ ...SCRIPT_LINES[0]!, failure: 'translation' }], segmentCount: 1 });
+  await pressButton('Update summary');
+  await selectTab('Transcript');
+  expect(await screen.findByText('Chào cả nhóm.')).toBeOnTheScreen();
+});
+
 describe('correction', () => {
   it('shows the corrected text', async () => {
     await openMeeting();

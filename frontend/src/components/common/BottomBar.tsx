@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Theme } from '../../styles/theme';
 import { useStyles, useTheme } from '../../styles/useTheme';
 
-/** The controls beneath a transcript, clear of the home indicator and the navigation bar. */
+/** The controls at the bottom of a screen, clear of the home indicator and the navigation bar. */
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles(createStyles);
   const { spacing } = useTheme();
