@@ -11,9 +11,10 @@ import { readSegments } from '../src/store/transcripts/persistence';
 import type { Segment } from '../src/types/meeting';
 import { BackendProcess } from './support/BackendProcess';
 import { transcribeTags } from './support/chunkTags';
-import { PHONE_FAULTS } from './support/phoneFaults';
+import { type FaultEntry, PHONE_FAULTS } from './support/phoneFaults';
 import { ProcessorServer } from './support/ProcessorServer';
 import { Random } from './support/Random';
+import { createServerFaults } from './support/serverFaults';
 import { SimulatedPhone } from './support/SimulatedPhone';
 import { Speaker } from './support/Speaker';
 import { loadSpeechFixtures } from './support/speechFixtures';
@@ -22,8 +23,8 @@ import { waitUntil } from './support/waitUntil';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const PHONE_COUNT = 6;
+const MAX_BACKLOG_SEC = 40;
 const INVALID_MESSAGE = 1008;
-const PROCESSOR_UNAVAILABLE = 1013;
 
 const fixtures = loadSpeechFixtures();
 const processors = new ProcessorServer({ transcribe: transcribeTags, translate: (text) => text });
@@ -48,31 +49,6 @@ function createPhone(random: Random): SimulatedPhone {
   return phone;
 }
 
-function countCloses(closeCode: number): number {
-  const sockets = phones.flatMap(({ launches }) => launches.flatMap(({ link }) => link.sockets));
-  return sockets.filter((socket) => socket.closeCode === closeCode).length;
-}
-
-async function restartServer(signal: 'SIGKILL' | 'SIGTERM'): Promise<void> {
-  await backend!.stop(signal);
-  await backend!.start();
-}
-
-async function failProcessors(): Promise<void> {
-  const closeCount = countCloses(PROCESSOR_UNAVAILABLE);
-  processors.isAvailable = false;
-  await waitUntil('close code 1013', () => countCloses(PROCESSOR_UNAVAILABLE) > closeCount);
-  processors.isAvailable = true;
-}
-
-/** These strike all phones at once. */
-const SERVER_FAULTS = [
-  () => restartServer('SIGKILL'),
-  () => restartServer('SIGTERM'),
-  failProcessors,
-  failProcessors,
-];
-
 /** Ends the meeting offline and restarts the app, so that the upload has to be recovered too. */
 async function endMeetingAndLoadSegments(phone: SimulatedPhone): Promise<Segment[]> {
   await phone.speakUntil('storage to settle', () => phone.launch.storage.isSettled);
@@ -90,52 +66,52 @@ async function endMeetingAndLoadSegments(phone: SimulatedPhone): Promise<Segment
   return phone.launch.store.dispatch(readSegments(phone.meetingId));
 }
 
-test(`saves every utterance exactly once through 200 faults (seed ${SEED})`, async (context) => {
-  const random = new Random(SEED);
-  const faults = PHONE_FAULTS.flatMap(([name, fault, count]) =>
+/** Resolves to the number of faults that occurred. */
+async function applyFaults(
+  phone: SimulatedPhone,
+  entries: FaultEntry[],
+  random: Random,
+): Promise<number> {
+  const faults = entries.flatMap(([name, fault, count]) =>
     Array.from({ length: count }, () => ({ name, fault })),
   );
-  const phoneFaultTotal = PHONE_COUNT * faults.length;
-  let phoneFaultCount = 0;
-  let serverFaultCount = 0;
-
-  async function applyServerFaults(serverFaults: typeof SERVER_FAULTS): Promise<void> {
-    for (const fault of serverFaults) {
-      const dueCount = (phoneFaultTotal * (serverFaultCount + 1)) / (serverFaults.length + 1);
-      await waitUntil('the next server fault', () => phoneFaultCount >= dueCount);
-      await fault();
-      serverFaultCount += 1;
-    }
+  for (const { name, fault } of random.shuffleItems(faults)) {
+    // Faults may overlap, but not pile up until the buffer overflows.
+    await phone.speakUntil('the backlog to shrink', () => phone.backlogSec <= MAX_BACKLOG_SEC);
+    await phone.speakChunks(random.drawInteger(0, 30));
+    await fault(phone, random).catch((cause) => {
+      throw new Error(`The fault "${name}" did not complete`, { cause });
+    });
   }
+  return faults.length;
+}
 
-  async function holdMeeting(phone: SimulatedPhone, phoneRandom: Random): Promise<void> {
-    for (const { name, fault } of phoneRandom.shuffleItems(faults)) {
-      await phone.speakChunks(phoneRandom.drawInteger(0, 30));
-      await fault(phone, phoneRandom).catch((cause) => {
-        throw new Error(`The fault "${name}" did not complete`, { cause });
-      });
-      phoneFaultCount += 1;
-    }
-    await phone.speakUntil('the server faults', () => serverFaultCount === SERVER_FAULTS.length);
+test(`saves every utterance exactly once through 200 faults (seed ${SEED})`, async (context) => {
+  const random = new Random(SEED);
+  const serverFaults = createServerFaults(backend!, processors);
+  for (let index = 0; index < PHONE_COUNT; index += 1) await createPhone(random).signUp();
+  let faultCount = 0;
+
+  const meetings = phones.map(async (phone, index) => {
+    const phoneRandom = random.createChild();
+    const entries = index === 0 ? [...PHONE_FAULTS, ...serverFaults] : PHONE_FAULTS;
+    await phone.startMeeting();
+    const count = await applyFaults(phone, entries, phoneRandom);
+    faultCount += count;
     verifyTranscript(await endMeetingAndLoadSegments(phone), phone.speaker.utterances);
-  }
+    assert.ok(!phone.closeCodes.includes(INVALID_MESSAGE), 'the app sent an invalid message');
+  });
+  // A meeting that outlived a failed test could restart the server after the clean-up.
+  await Promise.allSettled(meetings);
+  await Promise.all(meetings);
 
-  for (let index = 0; index < PHONE_COUNT; index += 1) createPhone(random);
-  await Promise.all(phones.map((phone) => phone.signUp()));
-  await Promise.all(phones.map((phone) => phone.startMeeting()));
-  await Promise.all([
-    applyServerFaults(random.shuffleItems(SERVER_FAULTS)),
-    ...phones.map((phone) => holdMeeting(phone, random.createChild())),
-  ]);
-
+  assert.ok(faultCount >= 200);
   const utterances = phones.flatMap(({ speaker }) => speaker.utterances);
   const exemptCount = utterances.filter(({ mayBeLost }) => mayBeLost).length;
   context.diagnostic(
-    `${phoneFaultCount + serverFaultCount} faults, ${utterances.length} utterances, ` +
+    `${faultCount} faults, ${utterances.length} utterances, ` +
       `of which ${exemptCount} were too recent at a kill to be required`,
   );
-  assert.ok(phoneFaultCount >= 200);
-  assert.equal(countCloses(INVALID_MESSAGE), 0);
 });
 
 test('loses only the recorded gap in an outage beyond five minutes', async () => {

@@ -10,6 +10,7 @@ import type { SimulatedPhone } from './SimulatedPhone';
 import { waitUntil } from './waitUntil';
 
 export type PhoneFault = (phone: SimulatedPhone, random: Random) => Promise<void>;
+export type FaultEntry = [name: string, fault: PhoneFault, count: number];
 
 const isFinal = (message: LinkMessage) => message.type === 'segment' && message.isFinal;
 const isPartial = (message: LinkMessage) => message.type === 'segment' && !message.isFinal;
@@ -159,8 +160,8 @@ function withDropAt(messageType: 'swap' | 'pause', fault: PhoneFault): PhoneFaul
   };
 }
 
-/** Each fault, and how often it strikes each phone. */
-export const PHONE_FAULTS: [name: string, fault: PhoneFault, count: number][] = [
+/** These strike each phone on its own. */
+export const PHONE_FAULTS: FaultEntry[] = [
   ['drop at any message', dropAtAnyMessage, 5],
   ['drop at an ack', dropAtAck, 2],
   ['drop before a final', dropBeforeFinal, 2],
