@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { Sharing } from '../../types/services';
 
@@ -22,7 +22,8 @@ export function createSharing(): Sharing {
       // `new File(directory, fileName)` leaves [ and ] unencoded, which Android's URI parser rejects.
       const file = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
       await file.write(content);
-      await shareAsync(file.uri, { mimeType: 'text/markdown' });
+      // Given a mimeType, iOS can share a renamed copy, which deleting the exports would not remove.
+      await shareAsync(file.uri, Platform.OS === 'android' ? { mimeType: 'text/markdown' } : {});
     },
     async shareText(text) {
       await Share.share({ message: text });

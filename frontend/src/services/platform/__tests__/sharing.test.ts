@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { ExportFile } from '../../../types/services';
 import { createSharing } from '../sharing';
@@ -29,10 +29,16 @@ test('shares a file with the content', async () => {
   expect(await file.text()).toBe('# 会议');
 });
 
-test('shares the file as Markdown', async () => {
+test.each([
+  ['android', { mimeType: 'text/markdown' }],
+  ['ios', {}],
+] as const)('on %s, shares the file with the options %j', async (os, expectedOptions) => {
+  const platform = jest.replaceProperty(Platform, 'OS', os);
+
   const file = await shareFile();
 
-  expect(shareAsync).toHaveBeenLastCalledWith(file.uri, { mimeType: 'text/markdown' });
+  platform.restore();
+  expect(shareAsync).toHaveBeenLastCalledWith(file.uri, expectedOptions);
 });
 
 test.each(['Họp kho 深圳.md', '50% off #2.md', '[Q3] review^.md'])(
