@@ -11,6 +11,7 @@ import { createNetwork } from './src/services/platform/network';
 import { createPlatformSignIn } from './src/services/platform/platformSignIn';
 import {
   createRecordingSession,
+  hasSilencedClient,
   registerRecordingTask,
 } from './src/services/platform/recordingSession';
 import { createSharing } from './src/services/platform/sharing';
@@ -27,7 +28,7 @@ const services: Services = {
   tokenStore: createTokenStore(),
   transport: createTransport(settings.EXPO_PUBLIC_API_URL, createBearerWebSocket),
   network: createNetwork(),
-  microphone: createMicrophone(),
+  microphone: createMicrophone(hasSilencedClient),
   recordingSession: createRecordingSession(),
   billing: createBilling(settings.EXPO_PUBLIC_PLAN_PRODUCT_ID),
   platformSignIn: createPlatformSignIn(settings.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),

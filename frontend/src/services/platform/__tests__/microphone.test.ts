@@ -1,6 +1,8 @@
 import { requestRecordingPermissionsAsync, type PermissionResponse } from 'expo-audio';
 import { EventEmitter } from 'node:events';
 
+import { CAPTURE_STALL_TIMEOUT_MS } from '../../../config/live';
+import { AudioCapture } from '../../live/AudioCapture';
 import { createMicrophone } from '../microphone';
 
 const mockStartStream = jest.fn<Promise<void>, []>();
@@ -41,6 +43,8 @@ beforeEach(() => {
   mockStartStream.mockReset();
 });
 
+afterEach(() => jest.clearAllTimers());
+
 test.each([true, false])('resolves the permission request to granted: %s', async (granted) => {
   jest
     .mocked(requestRecordingPermissionsAsync)
@@ -62,6 +66,35 @@ test('delivers each buffer with its actual sample rate', async () => {
   mockStreams[0]?.emitSamples([1, -32768], 48_000);
 
   expect(onAudio).toHaveBeenCalledWith({ samples: Int16Array.of(1, -32768), sampleRate: 48_000 });
+});
+
+test('delivers zeros while the system silences no client', async () => {
+  const onAudio = jest.fn();
+  await createMicrophone(() => false).startCapture(onAudio);
+
+  mockStreams[0]?.emitSamples([0, 0], 16_000);
+
+  expect(onAudio).toHaveBeenCalledTimes(1);
+});
+
+test('delivers sound while the system silences another app', async () => {
+  const onAudio = jest.fn();
+  await createMicrophone(() => true).startCapture(onAudio);
+
+  mockStreams[0]?.emitSamples([0, 1], 16_000);
+
+  expect(onAudio).toHaveBeenCalledTimes(1);
+});
+
+test('capture fails when the system keeps silencing it', async () => {
+  const microphone = createMicrophone(() => true);
+  const onFailure = jest.fn();
+  setInterval(() => mockStreams.at(-1)?.emitSamples([0, 0], 16_000), 100);
+  await new AudioCapture(microphone, { onChunk: jest.fn(), onFailure }).start();
+
+  await jest.advanceTimersByTimeAsync(4 * CAPTURE_STALL_TIMEOUT_MS);
+
+  expect(onFailure).toHaveBeenCalledTimes(1);
 });
 
 test('delivers no buffer after stopCapture', async () => {

@@ -1,11 +1,20 @@
-import { AppRegistry, PermissionsAndroid, Platform } from 'react-native';
+import { AppRegistry, AppState, PermissionsAndroid, Platform } from 'react-native';
 
 import { recordingSessionModule } from '../../../../modules/recording-session';
-import { createRecordingSession, registerRecordingTask } from '../recordingSession';
+import {
+  createRecordingSession,
+  hasSilencedClient,
+  registerRecordingTask,
+} from '../recordingSession';
 
 jest.mock('../../../../modules/recording-session', () => ({
   RECORDING_TASK_NAME: 'RecordingSession',
-  recordingSessionModule: { start: jest.fn(), stop: jest.fn(), addListener: jest.fn() },
+  recordingSessionModule: {
+    start: jest.fn(),
+    stop: jest.fn(),
+    addListener: jest.fn(),
+    hasSilencedClient: jest.fn(() => true),
+  },
 }));
 
 const NOTIFICATION = { channelName: 'Meetings', title: 'Recording', body: 'Tap to open' };
@@ -66,6 +75,54 @@ test('stops the native session', async () => {
   await createRecordingSession().stopSession();
 
   expect(nativeModule.stop).toHaveBeenCalledTimes(1);
+});
+
+describe('in the background', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    AppState.currentState = 'background';
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+    AppState.currentState = 'active';
+  });
+
+  test('Android stops the native session after 30 s', async () => {
+    void createRecordingSession().stopSession();
+
+    await jest.advanceTimersByTimeAsync(29_999);
+    expect(nativeModule.stop).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(nativeModule.stop).toHaveBeenCalledTimes(1);
+  });
+
+  test('a delayed stop does not end the next session', async () => {
+    const session = createRecordingSession();
+    void session.stopSession();
+
+    await session.startSession(NOTIFICATION);
+    await jest.runAllTimersAsync();
+
+    expect(nativeModule.stop).not.toHaveBeenCalled();
+  });
+
+  test('iOS stops the native session without a delay', async () => {
+    setPlatform('ios', 26);
+
+    await createRecordingSession().stopSession();
+
+    expect(nativeModule.stop).toHaveBeenCalledTimes(1);
+  });
+});
+
+test.each([
+  ['android', true],
+  ['ios', false],
+] as const)('on %s, reports a silenced client as %s', (os, expected) => {
+  setPlatform(os, 33);
+
+  expect(hasSilencedClient()).toBe(expected);
 });
 
 test('forwards the type of a native event', () => {
