@@ -107,6 +107,15 @@ defineScenes({
     },
     (t) => t('live.paused.callEnded'),
   ),
+  'live-microphone-stopped': {
+    seed: createSeed(),
+    prepare: ({ microphone }) => (microphone.isBusy = true),
+    async act(context) {
+      await openLive(context);
+      await context.pressButton(context.t('live.resume'));
+      await waitForText(context, context.t('live.paused.microphone'));
+    },
+  },
   'live-microphone-denied': {
     seed: createSeed(),
     prepare: ({ microphone }) => (microphone.isPermissionGranted = false),

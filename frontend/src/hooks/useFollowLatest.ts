@@ -39,7 +39,7 @@ export function useFollowLatest<Item>(listRef: RefObject<FlashListRef<Item> | nu
 
     function handleResize(): void {
       layoutSettlesAt.current = Date.now() + LAYOUT_SETTLE_MS;
-      if (isFollowing && !isDragging.current) scrollToEnd();
+      if (isFollowing) scrollToEnd();
     }
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {

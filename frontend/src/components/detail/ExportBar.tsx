@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useCommand } from '../../hooks/useCommand';
 import { exportMeeting } from '../../store/export/thunks';
 import type { Lang } from '../../types/language';
-import { useCommand } from '../../hooks/useCommand';
+import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
 import { InlineMessage } from '../common/InlineMessage';
-import { BottomBar } from '../common/BottomBar';
 
 interface ExportBarProps {
   meetingId: string;

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { isSegment, type TranscriptItem } from '../../utils/transcriptItems';
 import { TranscriptList, type TranscriptListRef } from '../transcript/TranscriptList';
@@ -41,6 +42,7 @@ export function FocusingList({ focusRequestCount, ...listProps }: FocusingListPr
     <TranscriptList
       {...listProps}
       ref={listRef}
+      onScrollBeginDrag={Keyboard.dismiss}
       initialScrollIndex={initialPosition > 0 ? initialPosition : undefined}
       initialScrollIndexParams={{ viewOffset: FOCUS_OFFSET }}
     />

@@ -69,6 +69,7 @@ export function TextEditSheet({
           hint={hint}
           autoFocus
           multiline={isMultiline}
+          selectTextOnFocus={!isMultiline}
           enterKeyHint="done"
           submitBehavior="submit"
           onSubmitEditing={() => save()}

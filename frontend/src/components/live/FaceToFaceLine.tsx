@@ -46,7 +46,7 @@ export const FaceToFaceLine = memo(function FaceToFaceLine({
     if (!text) {
       return (
         <>
-          <AppText variant="heading" weight="regular" color="textMuted" lang={item.spokenLang}>
+          <AppText variant="heading" weight="regular" color="textSecondary" lang={item.spokenLang}>
             {item.originalText}
           </AppText>
           {item.isFinal && renderNotice(t('detail.transcript.notTranslated'))}

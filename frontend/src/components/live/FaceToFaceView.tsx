@@ -45,7 +45,7 @@ export function FaceToFaceView({ meeting, controls, onClose }: FaceToFaceViewPro
   }, [dispatch]);
 
   return (
-    <View onAccessibilityEscape={onClose} style={styles.view}>
+    <View collapsable={false} onAccessibilityEscape={onClose} style={styles.view}>
       <View style={[styles.half, styles.farHalf, { paddingBottom: insets.top }]}>
         <FaceToFacePane items={items} lang={farLang} />
       </View>

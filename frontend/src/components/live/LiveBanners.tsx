@@ -42,6 +42,7 @@ export function LiveBanners({ isMicrophoneDenied }: { isMicrophoneDenied: boolea
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      scrollsToTop={false}
       style={styles.banners}
       contentContainerStyle={styles.content}
     >

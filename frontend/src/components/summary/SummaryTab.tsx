@@ -37,6 +37,7 @@ export function SummaryTab({
           horizontal
           aria-label={t('detail.summary.language')}
           alwaysBounceHorizontal={false}
+          scrollsToTop={false}
           showsHorizontalScrollIndicator={false}
           style={styles.chipBar}
           contentContainerStyle={styles.chips}

@@ -16,7 +16,7 @@ interface RowNoticeProps {
 export function RowNotice({
   icon,
   message,
-  color = 'textMuted',
+  color = 'textSecondary',
   style,
 }: RowNoticeProps): ReactNode {
   return (

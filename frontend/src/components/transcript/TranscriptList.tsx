@@ -60,7 +60,6 @@ export function TranscriptList({
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      keyboardDismissMode="on-drag"
       style={styles.list}
     />
   );
