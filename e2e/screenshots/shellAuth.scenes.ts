@@ -45,6 +45,16 @@ defineScenes({
       await context.page.getByText(context.t('errors.codes.timeout')).waitFor();
     },
   },
+  'auth-sign-in-session-expired': {
+    seed: {},
+    prepare: (services) => services.transport.accounts.revokeTokens('demo@example.com'),
+    async act({ page, t, pressButton }) {
+      await page.getByRole('tab', { name: t('settings.title') }).click();
+      await pressButton(t('settings.deletion.label'));
+      await pressButton(t('settings.deletion.confirm'));
+      await page.getByText(t('auth.signIn.sessionExpired')).waitFor();
+    },
+  },
   'auth-reader-language': {
     act: ({ t, pressButton }) => pressButton(new RegExp(`^${t('common.readerLang')}`)),
   },

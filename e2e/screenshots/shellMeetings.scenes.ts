@@ -58,6 +58,7 @@ const UNFINISHED = createSeed(
 );
 
 async function swipeFirstCard({ page }: SceneContext): Promise<void> {
+  await page.getByText(FIRST_TITLE).hover();
   const box = await page.getByText(FIRST_TITLE).boundingBox();
   if (!box) throw new Error(`The card "${FIRST_TITLE}" has no bounding box.`);
   await page.mouse.move(box.x + 220, box.y + 10);

@@ -1,7 +1,12 @@
-import { format, isSameDay, isSameYear, subDays, type Locale } from 'date-fns';
+// The package's root module would load all of its functions at launch.
+import type { Locale } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enGB } from 'date-fns/locale/en-GB';
 import { vi } from 'date-fns/locale/vi';
 import { zhCN } from 'date-fns/locale/zh-CN';
+import { subDays } from 'date-fns/subDays';
 
 import { i18n } from '../i18n/i18n';
 import { LANGUAGE_NAMES, LANGUAGE_TAGS, type Lang, type LanguagePair } from '../types/language';
@@ -20,7 +25,7 @@ interface DatePatterns {
 const DATE_PATTERNS: Record<Lang, DatePatterns> = {
   en: { locale: enGB, day: 'd MMM', date: 'd MMM y', weekday: 'EEEE, d MMM', time: ', HH:mm' },
   zh: { locale: zhCN, day: 'M月d日', date: 'y年M月d日', weekday: 'M月d日 EEEE', time: ' HH:mm' },
-  vi: { locale: vi, day: 'd MMM', date: 'd MMM y', weekday: 'EEEE, d MMM', time: ', HH:mm' },
+  vi: { locale: vi, day: 'dd/MM', date: 'dd/MM/y', weekday: 'EEEE, dd/MM', time: ', HH:mm' },
 };
 
 /** "10 Jan 2027" */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Theme } from '../../styles/theme';
 import { useStyles, useTheme } from '../../styles/useTheme';
 import { AppText } from '../common/AppText';
@@ -23,6 +24,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProp
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { spacing } = useTheme();
+  const isCompact = useIsCompactLayout();
   const insets = useSafeAreaInsets();
 
   // iOS insets the scroll view for the keyboard. An edge-to-edge Android window is not resized.
@@ -49,9 +51,9 @@ export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProp
             <ReaderLangButton style={styles.readerLang} />
           </View>
           <View style={styles.center}>
-            <Card style={styles.card}>
+            <Card style={[styles.card, isCompact && styles.compactCard]}>
               <View style={styles.heading}>
-                <BrandMark size={64} />
+                <BrandMark size={isCompact ? 48 : 64} />
                 <AppText
                   role="heading"
                   variant={onBack ? 'title' : 'display'}
@@ -87,6 +89,7 @@ const createStyles = ({ maxContentWidth, radii, spacing }: Theme) =>
       padding: spacing.xl,
       borderRadius: radii.sheet,
     },
+    compactCard: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
     heading: { alignItems: 'center', marginBottom: spacing.xs },
     title: { marginTop: spacing.sm },
   });

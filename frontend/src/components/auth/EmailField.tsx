@@ -13,6 +13,7 @@ export function EmailField<Values extends FieldValues>(
       label={t('auth.email')}
       placeholder={t('auth.emailPlaceholder')}
       icon="mail-outline"
+      maxFontSizeMultiplier={1.6}
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}

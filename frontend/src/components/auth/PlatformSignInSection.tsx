@@ -42,7 +42,12 @@ export function PlatformSignInSection(): ReactNode {
   const label = t(`auth.continueWith.${provider}`);
   const logo =
     provider === 'apple' ? (
-      <Icon name="logo-apple" size={22} style={[styles.appleLogo, { color: content }]} />
+      <Icon
+        name="logo-apple"
+        size={22}
+        maxFontScale={1.5}
+        style={[styles.appleLogo, { color: content }]}
+      />
     ) : (
       <Image aria-hidden source={GOOGLE_LOGO} style={styles.googleLogo} />
     );
@@ -64,7 +69,11 @@ export function PlatformSignInSection(): ReactNode {
         style={[styles.button, { backgroundColor: ground, borderColor: border }]}
       >
         {isRunning ? <Spinner color="accent" /> : logo}
-        <AppText align="center" style={[styles.label, { color: content }]}>
+        <AppText
+          align="center"
+          maxFontSizeMultiplier={1.5}
+          style={[styles.label, { color: content }]}
+        >
           {label}
         </AppText>
       </Touchable>

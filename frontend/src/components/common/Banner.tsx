@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Theme } from '../../styles/theme';
-import { SYSTEM_FONTS } from '../../styles/typography';
+import { SYSTEM_FONTS, TEXT_VARIANTS } from '../../styles/typography';
 import { useStyles, useTheme } from '../../styles/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -40,6 +40,13 @@ export function Banner({
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { content, ground } = TONE_COLORS[tone];
+  // A full-width banner is pinned above the content, which must keep some room.
+  const maxFontScale = isFullWidth ? 1.4 : 2;
+  const textProps = {
+    variant: 'label',
+    color: content,
+    maxFontSizeMultiplier: maxFontScale,
+  } as const;
   useAnnouncement(message);
 
   return (
@@ -51,27 +58,21 @@ export function Banner({
         style,
       ]}
     >
-      <Icon name={icon} color={content} />
+      <Icon name={icon} size={18} color={content} maxFontScale={maxFontScale} style={styles.icon} />
       <View style={styles.body}>
-        <AppText
-          role="alert"
-          variant="label"
-          weight="medium"
-          color={content}
-          style={styles.message}
-        >
+        <AppText {...textProps} role="alert" weight="medium" style={styles.message}>
           {message}
         </AppText>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <AppText variant="label" weight="bold" color={content}>
+            <AppText {...textProps} weight="bold">
               {action.label}
             </AppText>
           </Touchable>
         )}
       </View>
       {detail !== undefined && (
-        <AppText variant="label" weight="medium" color={content} style={styles.detail}>
+        <AppText {...textProps} style={styles.detail}>
           {detail}
         </AppText>
       )}
@@ -89,17 +90,21 @@ export function Banner({
   );
 }
 
-const createStyles = ({ radii, spacing, touchTarget }: Theme) =>
-  StyleSheet.create({
+const createStyles = ({ radii, spacing, touchTarget }: Theme) => {
+  const { lineHeight } = TEXT_VARIANTS.label;
+  // Centres the first line of text on the controls beside it.
+  const linePadding = (touchTarget - lineHeight) / 2;
+  return StyleSheet.create({
     banner: {
       flexDirection: 'row',
-      alignItems: 'center',
+      alignItems: 'flex-start',
       gap: 10,
       paddingHorizontal: spacing.lg,
     },
     rounded: { borderRadius: radii.input },
+    icon: { lineHeight, marginTop: linePadding },
     body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-    message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.md },
+    message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: linePadding },
     action: {
       minHeight: touchTarget,
       justifyContent: 'center',
@@ -109,6 +114,7 @@ const createStyles = ({ radii, spacing, touchTarget }: Theme) =>
       borderRadius: radii.input,
     },
     // Be Vietnam Pro has no tabular figures.
-    detail: { ...SYSTEM_FONTS.medium, fontVariant: ['tabular-nums'] },
+    detail: { ...SYSTEM_FONTS.medium, fontVariant: ['tabular-nums'], marginTop: linePadding },
     dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   });
+};

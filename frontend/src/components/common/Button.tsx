@@ -50,14 +50,18 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles(createStyles);
   const contentColor = isDisabled ? 'textMuted' : CONTENT_COLORS[variant];
-  const iconSize = size === 'small' ? 16 : 20;
+  const iconProps = {
+    size: size === 'small' ? 16 : 20,
+    color: contentColor,
+    maxFontScale: maxFontScale ?? 1.5,
+  };
 
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[
         styles.button,
         styles[size],
@@ -67,7 +71,7 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner color={contentColor} />}
-      {!isLoading && icon && <Icon name={icon} size={iconSize} color={contentColor} />}
+      {!isLoading && icon && <Icon name={icon} {...iconProps} />}
       <AppText
         variant={size === 'small' ? 'label' : 'body'}
         weight="semibold"
@@ -78,7 +82,7 @@ export function Button({
       >
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={contentColor} />}
+      {trailingIcon && <Icon name={trailingIcon} {...iconProps} />}
     </Touchable>
   );
 }

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Theme } from '../../styles/theme';
 import { useStyles, useTheme } from '../../styles/useTheme';
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { Button } from './Button';
-import { InlineMessage } from './InlineMessage';
 import { Overlay } from './Overlay';
 import { OverlayHeading } from './OverlayHeading';
 
@@ -72,26 +72,26 @@ function Dialog({
           <OverlayHeading variant="heading" weight="bold">
             {title}
           </OverlayHeading>
-          {error ? <InlineMessage message={error} /> : null}
           {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
           {children}
+          {error ? <Banner tone="error" icon="alert-circle-outline" message={error} /> : null}
+          <View style={styles.actions}>
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              isDisabled={isBusy}
+              onPress={onCancel}
+              style={styles.action}
+            />
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              isLoading={isBusy}
+              onPress={onConfirm}
+              style={styles.action}
+            />
+          </View>
         </ScrollView>
-        <View style={styles.actions}>
-          <Button
-            variant="secondary"
-            label={cancelLabel ?? t('common.cancel')}
-            isDisabled={isBusy}
-            onPress={onCancel}
-            style={styles.action}
-          />
-          <Button
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={confirmLabel}
-            isLoading={isBusy}
-            onPress={onConfirm}
-            style={styles.action}
-          />
-        </View>
       </View>
     </Animated.View>
   );
@@ -108,14 +108,13 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       backgroundColor: colors.card,
       overflow: 'hidden',
     },
-    body: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
+    body: { gap: spacing.md, padding: spacing.xl },
     // Labels that do not fit side by side stack, with the confirming button on top.
     actions: {
       flexDirection: 'row',
       flexWrap: 'wrap-reverse',
       gap: spacing.md,
-      padding: spacing.xl,
-      paddingTop: spacing.lg,
+      marginTop: spacing.md,
     },
     action: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
   });

@@ -11,13 +11,31 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** Lets an icon beside text grow with the text size, up to this factor. */
+  maxFontScale?: number;
   style?: StyleProp<TextStyle>;
 }
 
 /** Always decorative: the control or the text beside it carries the label. */
-export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactNode {
+export function Icon({
+  name,
+  size = 20,
+  color = 'text',
+  maxFontScale = 1,
+  style,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling={maxFontScale > 1}
+      maxFontSizeMultiplier={maxFontScale}
+      style={style}
+    />
+  );
 }
 
 /** Makes Paper's own components draw Ionicons. */

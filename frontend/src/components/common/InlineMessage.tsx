@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Theme } from '../../styles/theme';
+import { TEXT_VARIANTS } from '../../styles/typography';
 import { useStyles } from '../../styles/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,7 +29,13 @@ export function InlineMessage({
 
   return (
     <View style={[styles.row, style]}>
-      <Icon name={icon} size={18} color={isError ? 'error' : 'primary'} style={styles.icon} />
+      <Icon
+        name={icon}
+        size={16}
+        maxFontScale={2}
+        color={isError ? 'error' : 'primary'}
+        style={styles.icon}
+      />
       <AppText
         role={isError ? 'alert' : undefined}
         variant="label"
@@ -44,6 +51,6 @@ export function InlineMessage({
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.sm },
-    icon: { marginTop: 1 },
+    icon: { lineHeight: TEXT_VARIANTS.label.lineHeight },
     message: { flexShrink: 1 },
   });

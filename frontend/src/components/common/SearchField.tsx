@@ -29,6 +29,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       icon="search-outline"
       autoCapitalize="none"
       autoComplete="off"
+      maxFontSizeMultiplier={1.25}
       enterKeyHint="search"
       frameStyle={styles.frame}
       accessory={

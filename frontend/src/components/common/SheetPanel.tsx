@@ -1,13 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -22,20 +15,16 @@ import type { Theme } from '../../styles/theme';
 import { useStyles, useTheme } from '../../styles/useTheme';
 import { IconButton } from './IconButton';
 import { OverlayHeading } from './OverlayHeading';
+import { SheetBody, type SheetBodyProps } from './SheetBody';
 
-export interface SheetPanelProps {
+export interface SheetPanelProps extends SheetBodyProps {
   /** With an element here, `children` must contain the OverlayHeading. */
   title: string | ReactElement;
   onClose: () => void;
-  children: ReactNode;
-  /** Stays in view beneath the scrolling content, and above the keyboard. */
-  footer?: ReactNode;
 }
 
 const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 800;
-/** With less window height per unit of font scale, the footer scrolls with the content. */
-const MIN_HEIGHT_FOR_PINNED_FOOTER = 520;
 
 /** The panel of a sheet, at the bottom of its parent. A tap above it or a downward drag closes it. */
 export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): ReactNode {
@@ -43,9 +32,6 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
   const styles = useStyles(createStyles);
   const { durations, spacing } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
-  const isFooterPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
-  const footerView = footer && <View style={styles.footer}>{footer}</View>;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
@@ -79,7 +65,7 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
       <Animated.View
         role="dialog"
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, dragStyle]}
+        style={[styles.panel, dragStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
@@ -92,11 +78,7 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
             </View>
           </View>
         </GestureDetector>
-        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-          <View style={styles.content}>{children}</View>
-          {!isFooterPinned && footerView}
-        </ScrollView>
-        {isFooterPinned && footerView}
+        <SheetBody footer={footer}>{children}</SheetBody>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -131,6 +113,4 @@ const createStyles = ({ colors, maxContentWidth, radii, spacing }: Theme) =>
       paddingVertical: spacing.sm,
     },
     title: { flex: 1 },
-    content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
-    footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
   });

@@ -45,6 +45,11 @@ export function LanguageField({ label, value, error, onChange }: LanguageFieldPr
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  heading: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   error: { flexShrink: 1, gap: 4 },
 });

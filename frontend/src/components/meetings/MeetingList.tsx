@@ -51,8 +51,7 @@ export function MeetingList({
           unfinishedMeeting && (
             <UnfinishedMeetingCard
               meeting={unfinishedMeeting}
-              onOpen={() => onOpen({ meetingId: unfinishedMeeting.id })}
-              onEnded={() => onOpen({ meetingId: unfinishedMeeting.id, initialTab: 'summary' })}
+              onOpen={onOpen}
               onDelete={setMeetingToDelete}
             />
           )

@@ -17,13 +17,19 @@ import { getDisplayStatus, STATUS_APPEARANCE } from './meetingStatus';
 
 interface MeetingOverviewProps {
   meeting: Meeting;
+  isDisabled: boolean;
   onOpen: () => void;
   /** Called on a long press and from the screen reader's actions, as alternatives to the swipe. */
   onDelete: () => void;
 }
 
 /** The pressable body of a meeting's card. */
-export function MeetingOverview({ meeting, onOpen, onDelete }: MeetingOverviewProps): ReactNode {
+export function MeetingOverview({
+  meeting,
+  isDisabled,
+  onOpen,
+  onDelete,
+}: MeetingOverviewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const lang = useInterfaceLang();
@@ -41,6 +47,7 @@ export function MeetingOverview({ meeting, onOpen, onDelete }: MeetingOverviewPr
       onAccessibilityAction={({ nativeEvent }) => {
         if (nativeEvent.actionName === 'delete') onDelete();
       }}
+      disabled={isDisabled}
       onPress={() => onOpen()}
       onLongPress={() => onDelete()}
       style={styles.overview}
@@ -57,7 +64,7 @@ export function MeetingOverview({ meeting, onOpen, onDelete }: MeetingOverviewPr
       <View style={styles.footer}>
         <Chip label={languages} />
         <View style={styles.status}>
-          <Icon name={icon} size={16} color={color} />
+          <Icon name={icon} size={16} color={color} maxFontScale={1.5} />
           <AppText variant="caption" color={color} style={styles.statusText}>
             {statusText}
           </AppText>

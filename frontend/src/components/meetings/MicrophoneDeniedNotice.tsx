@@ -22,7 +22,7 @@ export function MicrophoneDeniedNotice(): ReactNode {
   return (
     <View style={styles.notice}>
       <View style={styles.heading}>
-        <Icon name="mic-off-outline" size={22} color="warning" />
+        <Icon name="mic-off-outline" size={22} maxFontScale={1.5} color="warning" />
         <AppText role="alert" weight="semibold" color="warning" style={styles.title}>
           {t('meetings.microphone.title')}
         </AppText>

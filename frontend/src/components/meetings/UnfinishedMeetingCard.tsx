@@ -9,29 +9,15 @@ import { selectElapsedSec } from '../../store/live/selectors';
 import { endMeeting, resumeMeeting } from '../../store/live/thunks';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
-import type { Meeting } from '../../types/meeting';
 import { Button } from '../common/Button';
 import { InlineMessage } from '../common/InlineMessage';
 import { EndMeetingDialog } from './EndMeetingDialog';
 import { ListHeading } from './ListHeading';
-import { MeetingOverview } from './MeetingOverview';
+import { MeetingCard, type MeetingCardProps } from './MeetingCard';
 import { MicrophoneDeniedNotice } from './MicrophoneDeniedNotice';
-import { SwipeableCard } from './SwipeableCard';
-
-interface UnfinishedMeetingCardProps {
-  meeting: Meeting;
-  onOpen: () => void;
-  onEnded: () => void;
-  onDelete: (meeting: Meeting) => void;
-}
 
 /** The meeting that is still recording or is paused, with the controls to continue or end it. */
-export function UnfinishedMeetingCard({
-  meeting,
-  onOpen,
-  onEnded,
-  onDelete,
-}: UnfinishedMeetingCardProps): ReactNode {
+export function UnfinishedMeetingCard({ meeting, onOpen, onDelete }: MeetingCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
@@ -40,29 +26,31 @@ export function UnfinishedMeetingCard({
   const { run, isRunning, errorMessage } = useCommand();
   const [isMicrophoneDenied, setIsMicrophoneDenied] = useState(false);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-  const requestDeletion = (): void => onDelete(meeting);
+  const openLive = (): void => onOpen({ meetingId: meeting.id });
 
   const resumeRecording = (): Promise<void> =>
     run(async () => {
       const result = await dispatch(resumeMeeting());
       setIsMicrophoneDenied(result === 'microphoneDenied');
-      if (result === 'resumed') onOpen();
+      if (result === 'resumed') openLive();
     });
 
   const endRecording = (): void => {
     device.playHaptic('success');
-    void dispatch(endMeeting()).then(onEnded);
+    void dispatch(endMeeting()).then(() =>
+      onOpen({ meetingId: meeting.id, initialTab: 'summary' }),
+    );
   };
 
   return (
     <>
       <ListHeading>{t('meetings.unfinished.heading')}</ListHeading>
-      <SwipeableCard meeting={meeting} onDelete={requestDeletion} style={styles.card}>
-        <MeetingOverview
-          meeting={{ ...meeting, durationSec }}
-          onOpen={onOpen}
-          onDelete={requestDeletion}
-        />
+      <MeetingCard
+        meeting={{ ...meeting, durationSec }}
+        onOpen={onOpen}
+        onDelete={onDelete}
+        style={styles.card}
+      >
         <View style={styles.controls}>
           {isMicrophoneDenied && <MicrophoneDeniedNotice />}
           {errorMessage && <InlineMessage message={errorMessage} />}
@@ -81,7 +69,7 @@ export function UnfinishedMeetingCard({
                 size="small"
                 icon="mic"
                 label={t('meetings.unfinished.open')}
-                onPress={onOpen}
+                onPress={openLive}
                 style={styles.button}
               />
             )}
@@ -95,7 +83,7 @@ export function UnfinishedMeetingCard({
             />
           </View>
         </View>
-      </SwipeableCard>
+      </MeetingCard>
       <EndMeetingDialog
         isVisible={isConfirmingEnd}
         onEnd={endRecording}

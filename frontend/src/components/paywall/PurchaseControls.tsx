@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlanPurchase } from '../../hooks/usePlanPurchase';
+import type { PlanPurchase } from '../../hooks/usePlanPurchase';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
 import { Banner } from '../common/Banner';
@@ -10,11 +10,11 @@ import { Button } from '../common/Button';
 import { LegalLinks } from '../common/LegalLinks';
 import { OfferCard } from './OfferCard';
 
-export function PurchaseControls(): ReactNode {
+export function PurchaseControls({ purchase }: { purchase: PlanPurchase }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { offer, offerError, reloadOffer, runningAction, outcome, errorMessage, runAction } =
-    usePlanPurchase();
+    purchase;
 
   return (
     <View style={styles.controls}>

@@ -79,6 +79,7 @@ function LimitList(): ReactNode {
           icon="cloud-offline-outline"
           message={t('settings.limits.loadFailed')}
           action={{ label: t('common.retry'), onPress: reload }}
+          style={styles.failure}
         />
       )}
     </View>
@@ -94,4 +95,5 @@ const createStyles = ({ spacing }: Theme) =>
       paddingVertical: spacing.md,
     },
     name: { flex: 1 },
+    failure: { marginTop: spacing.sm },
   });

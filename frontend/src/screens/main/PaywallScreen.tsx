@@ -10,6 +10,7 @@ import { PlanBenefits } from '../../components/paywall/PlanBenefits';
 import { PurchaseControls } from '../../components/paywall/PurchaseControls';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
+import { usePlanPurchase } from '../../hooks/usePlanPurchase';
 import { usePlanState } from '../../hooks/usePlanState';
 import type { RootScreenProps } from '../../navigation/types';
 
@@ -17,6 +18,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const { t } = useTranslation();
   const { device } = useServices();
   const showToast = useToast();
+  const purchase = usePlanPurchase();
   const planState = usePlanState();
   const [initialPlanState] = useState(planState);
 
@@ -37,7 +39,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     <SheetPanel
       title={<BrandMark size={48} />}
       onClose={navigation.goBack}
-      footer={<PurchaseControls />}
+      footer={<PurchaseControls purchase={purchase} />}
     >
       <View>
         <OverlayHeading>{t('paywall.title')}</OverlayHeading>

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: '中文 · English · Tiếng Việt, side by side',
+  tagline: '中文 · English · Tiếng\u00a0Việt, side\u00a0by\u00a0side',
   readerLangButton: 'I read {{language}}',
   email: 'E-mail',
   emailPlaceholder: 'name@example.com',
@@ -23,13 +23,13 @@ export const auth = {
     title: 'Create your account',
     subtitle: 'Your first meeting is free',
     submit: 'Create account',
-    agreement: 'By continuing, you accept our terms and privacy policy.',
+    agreement: 'By continuing, you accept our terms and privacy\u00a0policy.',
   },
   reset: {
     title: 'Reset your password',
     subtitle: 'We’ll e-mail you a code.',
     sendCode: 'Send code',
-    codeTitle: 'Check your e-mail',
+    codeTitle: 'Check your inbox',
     codeSubtitle: 'If {{email}} has an account, a code is on its way.',
     code: 'Code',
     newPassword: 'New password',

@@ -25,7 +25,7 @@ export const meetings = {
     button: 'Delete {{title}}',
     title: 'Delete this meeting?',
     message:
-      'The transcript and summary of “{{title}}” are removed from this phone. This can’t be undone.',
+      'The transcript and summary of “{{title}}” will be removed from this phone. This can’t be undone.',
   },
   search: {
     placeholder: 'Search titles and transcripts',

@@ -31,7 +31,8 @@ export const settings = {
   deletion: {
     label: 'Delete account and data',
     title: 'Delete your account?',
-    message: 'Your account and all its meetings on this phone are erased. This can’t be undone.',
+    message:
+      'Your account and all its meetings on this phone will be erased. This can’t be undone.',
     subscriptionNote: 'This doesn’t cancel a subscription. Cancel it in the store first.',
     manageSubscription: 'Manage subscription',
     confirm: 'Delete account',

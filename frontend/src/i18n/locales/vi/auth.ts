@@ -2,7 +2,7 @@ import type { Translation } from '../../types';
 import type { auth as en } from '../en/auth';
 
 export const auth: Translation<typeof en> = {
-  tagline: '中文 · English · Tiếng Việt, song song',
+  tagline: '中文 · English · Tiếng\u00a0Việt, song\u00a0song',
   readerLangButton: 'Tôi đọc {{language}}',
   email: 'E-mail',
   emailPlaceholder: 'ten@example.com',
@@ -32,7 +32,7 @@ export const auth: Translation<typeof en> = {
     title: 'Đặt lại mật khẩu',
     subtitle: 'Chúng tôi sẽ gửi mã qua e-mail cho bạn.',
     sendCode: 'Gửi mã',
-    codeTitle: 'Hãy kiểm tra e-mail',
+    codeTitle: 'Kiểm tra hộp thư',
     codeSubtitle: 'Nếu {{email}} có tài khoản, mã sẽ được gửi tới ngay.',
     code: 'Mã xác nhận',
     newPassword: 'Mật khẩu mới',

@@ -16,7 +16,7 @@ export const common: Translation<typeof en> = {
   to: 'Sang',
   readerLang: 'Tôi đọc',
   terms: 'Điều khoản',
-  privacy: 'Quyền riêng tư',
+  privacy: 'Riêng tư',
   discard: {
     title: 'Bỏ các thay đổi?',
     message: 'Nội dung bạn vừa nhập chưa được lưu.',

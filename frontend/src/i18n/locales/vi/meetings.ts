@@ -48,7 +48,7 @@ export const meetings: Translation<typeof en> = {
   new: {
     title: 'Cuộc họp mới',
     titleField: 'Tiêu đề (không bắt buộc)',
-    sameLanguages: 'Hãy chọn hai ngôn ngữ khác nhau',
+    sameLanguages: 'Chọn 2 ngôn ngữ khác nhau',
     offline:
       'Bạn đang ngoại tuyến. Vẫn có thể bắt đầu: tối đa {{minutes}} phút âm thanh được lưu tạm tới khi có mạng.',
     privacy:
