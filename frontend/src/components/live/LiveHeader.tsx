@@ -33,7 +33,7 @@ export function LiveHeader({ title, onLeave, onOpenFaceToFace }: LiveHeaderProps
         style={styles.leave}
       />
       <View style={styles.texts}>
-        <View style={styles.timeAndStatus}>
+        <View style={!isCompact && styles.timeAndStatus}>
           <LiveTimer variant="title" />
           <ConnectionStatus />
         </View>

@@ -76,7 +76,7 @@ export function SummaryStatus({ meetingId, lang, view }: SummaryStatusProps): Re
           icon: 'cloud-offline-outline',
           tone: 'error',
           title: t('detail.summary.failedTitle'),
-          message: `${reason}\n${t('detail.summary.transcriptIsSafe')}`,
+          message: `${reason} ${t('detail.summary.transcriptIsSafe')}`,
           action: {
             label: t('common.retry'),
             icon: 'refresh',
