@@ -16,7 +16,7 @@ from app.db.engine import Database, open_database
 from app.schemas.errors import ErrorCode
 from app.services.accounts import AccountService
 from app.services.identity_tokens import IdentityTokenVerifier
-from app.services.limits import Limiter
+from app.services.limits import Limiter, open_limiter
 from app.services.mail import Mailer
 from app.services.password_reset import PasswordResetService
 from app.services.processors import Processors, open_processors
@@ -45,6 +45,7 @@ async def open_services(settings: Settings) -> AsyncIterator[Services]:
     async with (
         open_database(settings.database_url) as database,
         Redis.from_url(settings.redis_url, max_connections=MAX_REDIS_CONNECTIONS) as redis,
+        open_limiter(settings) as limiter,
         open_processors(settings) as processors,
     ):
         accounts = AccountService(database)
@@ -54,7 +55,7 @@ async def open_services(settings: Settings) -> AsyncIterator[Services]:
             database=database,
             redis=redis,
             processors=processors,
-            limiter=Limiter(settings, redis),
+            limiter=limiter,
             accounts=accounts,
             sessions=SessionService(database, settings.secret_key),
             identity_tokens=IdentityTokenVerifier(settings),

@@ -62,26 +62,34 @@ class ConnectionSlots:
         if not await self._write_lease(key, slot, can_evict=True):
             raise self._build_limit_error()
 
-        try:
-            async with asyncio.timeout(None) as eviction:
-                renewal = asyncio.create_task(self._renew_until_evicted(key, slot, eviction))
-                try:
-                    yield
-                finally:
-                    renewal.cancel()
-        except TimeoutError:
-            if eviction.expired():
-                raise self._build_limit_error() from None
-            raise
-        finally:
-            await self._release_lease(key, slot)
+        holder = asyncio.current_task()
+        assert holder is not None
+        is_closed = is_evicted = False
 
-    async def _renew_until_evicted(self, key: str, slot: Slot, eviction: asyncio.Timeout) -> None:
-        while True:
-            await asyncio.sleep(RENEWAL_INTERVAL_SECONDS)
-            if not await self._write_lease(key, slot, can_evict=False):
-                eviction.reschedule(asyncio.get_running_loop().time())
-                return
+        async def renew_lease() -> None:
+            nonlocal is_evicted
+            # Cancellation alone is not enough: a Redis error during clean-up can replace it.
+            while not is_closed and not is_evicted:
+                await asyncio.sleep(RENEWAL_INTERVAL_SECONDS)
+                is_evicted = not await self._write_lease(key, slot, can_evict=False)
+            if not is_closed:
+                holder.cancel()
+
+        renewal = asyncio.create_task(renew_lease())
+        try:
+            yield
+        except asyncio.CancelledError:
+            # asyncio.timeout cannot do this: after a TaskGroup fails, Python 3.11 miscounts the
+            # task's cancellations, and the timeout lets its own CancelledError escape.
+            if not is_evicted:
+                raise
+            holder.uncancel()
+            raise self._build_limit_error() from None
+        finally:
+            is_closed = True
+            renewal.cancel()
+            await asyncio.wait([renewal])
+            await self._release_lease(key, slot)
 
     async def _write_lease(self, key: str, slot: Slot, *, can_evict: bool) -> bool:
         """Take or renew `slot`; return False if it is refused. A Redis outage refuses nothing."""

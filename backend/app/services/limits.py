@@ -25,6 +25,9 @@ from app.services.connection_slots import LIVE_REDIS_TIMEOUT_SECONDS, Connection
 from app.services.sessions import SignedInAccount
 
 MILLISECONDS_PER_HOUR = 3_600_000
+REDIS_TIMEOUT_SECONDS = 5.0
+# redis-py refuses the 101st concurrent call by default.
+MAX_REDIS_CONNECTIONS = 1000
 
 logger = logging.getLogger(__name__)
 
@@ -55,7 +58,8 @@ class Limiter:
 
     async def clear_password_attempts(self, email: str) -> None:
         key = self._get_key(ErrorCode.LOGIN_LIMIT, email)
-        await self._windows.clear(self._get_password_attempt_limit(), key)
+        async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
+            await self._windows.clear(self._get_password_attempt_limit(), key)
 
     async def consume_reset_mail(self, ip_address: str, email: str) -> None:
         ip_limit = RateLimitItemPerHour(self._settings.reset_mails_per_ip_per_hour)
@@ -101,9 +105,10 @@ class Limiter:
         self, code: ErrorCode, limit: RateLimitItem, subject: str, cost: int = 1
     ) -> None:
         key = self._get_key(code, subject)
-        if await self._windows.hit(limit, key, cost=cost):
-            return
-        window = await self._windows.get_window_stats(limit, key)
+        async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
+            if await self._windows.hit(limit, key, cost=cost):
+                return
+            window = await self._windows.get_window_stats(limit, key)
         retry_after_seconds = max(1, math.ceil(window.reset_time - time.time()))
         raise ApiError(
             code, f"{code} reached; it resets in {retry_after_seconds} s", retry_after_seconds
@@ -115,3 +120,16 @@ class Limiter:
     def _get_key(self, code: ErrorCode, subject: str) -> str:
         """Keeps e-mail and IP addresses out of Redis."""
         return f"{code}:{compute_digest(self._settings.secret_key, 'limit', subject)}"
+
+
+@asynccontextmanager
+async def open_limiter(settings: Settings) -> AsyncIterator[Limiter]:
+    """The limiter's Redis client has no `socket_timeout`; each call has its own timeout instead.
+
+    redis-py applies `socket_timeout` with asyncio.wait_for, which in Python 3.11 can swallow a
+    cancellation. A closed socket's tasks would then keep running.
+    """
+    async with Redis.from_url(
+        settings.redis_url, socket_timeout=None, max_connections=MAX_REDIS_CONNECTIONS
+    ) as redis:
+        yield Limiter(settings, redis)

@@ -2,6 +2,7 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+from redis.exceptions import RedisError
 
 from app.core.errors import ApiError
 from app.services import connection_slots
@@ -121,3 +122,46 @@ async def test_timeout_in_the_body_is_not_reported_as_a_limit(redis):
     with pytest.raises(TimeoutError):
         async with ConnectionSlots(redis, SLOT_COUNT).hold_slot(build_phone()):
             raise TimeoutError
+
+
+async def test_eviction_after_a_task_group_failure_is_reported_as_a_limit(redis, open_socket):
+    phone = build_phone()
+    has_failed = asyncio.Event()
+
+    async def fail_transcription():
+        raise ConnectionError
+
+    async def clean_up_after_failure():
+        async with ConnectionSlots(redis, SLOT_COUNT).hold_slot(phone):
+            try:
+                async with asyncio.TaskGroup() as tasks:
+                    tasks.create_task(fail_transcription())
+            finally:
+                has_failed.set()
+                await asyncio.Future()
+
+    failed_socket = asyncio.create_task(clean_up_after_failure())
+    await has_failed.wait()
+
+    for _ in range(SLOT_COUNT):
+        await open_socket(phone)
+
+    await assert_connection_limit(failed_socket)
+
+
+async def test_renewal_stops_when_a_redis_error_replaces_its_cancellation(redis, monkeypatch):
+    monkeypatch.setattr(connection_slots, "RENEWAL_INTERVAL_SECONDS", 0)
+    is_renewing = asyncio.Event()
+
+    async def fail_on_cancellation(*args, **kwargs):
+        is_renewing.set()
+        try:
+            await asyncio.Future()
+        finally:
+            raise RedisError
+
+    async with asyncio.timeout(10), ConnectionSlots(redis, SLOT_COUNT).hold_slot(build_phone()):
+        monkeypatch.setattr(redis, "transaction", fail_on_cancellation)
+        await is_renewing.wait()
+
+    assert await redis.zcard(f"connections:{UID}") == 0

@@ -6,7 +6,7 @@ from redis.asyncio import Redis
 
 from app.core.errors import ApiError
 from app.services import connection_slots, limits
-from app.services.limits import Limiter
+from app.services.limits import Limiter, open_limiter
 from app.services.sessions import SignedInAccount
 
 HOUR_SECONDS = 3600
@@ -94,6 +94,16 @@ async def test_redis_url_needs_no_port(settings, redis, account):
     await Limiter(settings, redis).consume_summary(account)
 
     assert await redis.dbsize() == 1
+
+
+async def test_request_limit_times_out_when_redis_stalls(settings, account, monkeypatch):
+    monkeypatch.setattr(limits, "REDIS_TIMEOUT_SECONDS", 0.01)
+
+    with socket.create_server(("127.0.0.1", 0)) as silent_server:
+        settings.redis_url = f"redis://127.0.0.1:{silent_server.getsockname()[1]}"
+        async with open_limiter(settings) as limiter:
+            with pytest.raises(TimeoutError):
+                await limiter.consume_summary(account)
 
 
 async def test_meeting_continues_uncounted_without_redis(settings, account, closed_port, caplog):
