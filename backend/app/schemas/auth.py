@@ -4,6 +4,7 @@ import unicodedata
 from typing import Annotated, Literal
 from uuid import UUID
 
+import regex
 from pydantic import AfterValidator, BaseModel, BeforeValidator, EmailStr, Field, StringConstraints
 
 from app.schemas.base import CamelModel, Lang
@@ -15,17 +16,31 @@ RESET_CODE_LENGTH = 6
 
 
 def normalize_typed_text(value: object) -> object:
-    """Give full-width and decomposed characters their standard form."""
+    """Give full-width and decomposed characters their standard form, before any length check."""
     return unicodedata.normalize("NFKC", value) if isinstance(value, str) else value
+
+
+def normalize_email(value: object) -> object:
+    """Pasted text can include invisible format characters, such as U+200B."""
+    text = normalize_typed_text(value)
+    return regex.sub(r"\p{Cf}", "", text) if isinstance(text, str) else text
 
 
 def normalize_reset_code(value: object) -> object:
     text = normalize_typed_text(value)
-    return "".join(text.split()) if isinstance(text, str) else text
+    return regex.sub(r"[\s\p{Cf}-]", "", text) if isinstance(text, str) else text
 
 
 Provider = Literal["apple", "google"]
-Email = Annotated[EmailStr, BeforeValidator(normalize_typed_text), AfterValidator(str.lower)]
+Email = Annotated[EmailStr, BeforeValidator(normalize_email), AfterValidator(str.lower)]
+Password = Annotated[
+    str, StringConstraints(max_length=MAX_PASSWORD_LENGTH), BeforeValidator(normalize_typed_text)
+]
+NewPassword = Annotated[
+    str,
+    StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH),
+    BeforeValidator(normalize_typed_text),
+]
 Token = Annotated[str, StringConstraints(max_length=MAX_TOKEN_LENGTH)]
 ResetCode = Annotated[
     str,
@@ -36,14 +51,14 @@ ResetCode = Annotated[
 
 class SignupRequest(CamelModel):
     email: Email
-    password: str = Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
+    password: NewPassword
 
 
 class LoginForm(BaseModel):
     """OAuth2's password grant, whose other fields are ignored."""
 
     username: Email
-    password: str = Field(max_length=MAX_PASSWORD_LENGTH)
+    password: Password
 
 
 class RefreshRequest(CamelModel):
@@ -75,3 +90,11 @@ class TokenResponse(BaseModel):
 class AccountResponse(CamelModel):
     uid: UUID
     email: str
+
+
+class AccountStatusRequest(CamelModel):
+    uid: UUID
+
+
+class AccountStatusResponse(CamelModel):
+    is_deleted: bool

@@ -1,7 +1,6 @@
 """Argon2 password hashing, off the event loop."""
 
 import asyncio
-import unicodedata
 from concurrent.futures import ThreadPoolExecutor
 
 from pwdlib import PasswordHash
@@ -14,8 +13,7 @@ _hasher = PasswordHash([Argon2Hasher(time_cost=2, memory_cost=19 * 1024, paralle
 
 
 async def hash_password(password: str) -> str:
-    loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(_executor, _hasher.hash, _normalize_password(password))
+    return await asyncio.get_running_loop().run_in_executor(_executor, _hasher.hash, password)
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
@@ -24,10 +22,5 @@ async def verify_password(password: str, password_hash: str | None) -> bool:
         await hash_password(password)
         return False
     return await asyncio.get_running_loop().run_in_executor(
-        _executor, _hasher.verify, _normalize_password(password), password_hash
+        _executor, _hasher.verify, password, password_hash
     )
-
-
-def _normalize_password(password: str) -> str:
-    """Keyboards differ in whether they type composed or full-width characters."""
-    return unicodedata.normalize("NFKC", password)

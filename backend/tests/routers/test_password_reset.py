@@ -86,6 +86,12 @@ async def test_code_is_accepted_with_spaces_and_full_width_digits(client, code):
     assert response.status_code == 200
 
 
+async def test_code_is_accepted_with_a_hyphen_and_format_characters(client, code):
+    response = await reset_password(client, f"\u200e{code[:3]}-{code[3:]}")
+
+    assert response.status_code == 200
+
+
 async def test_code_is_single_use_under_concurrency(client, code):
     responses = await asyncio.gather(*(reset_password(client, code) for _ in range(3)))
 

@@ -1,4 +1,5 @@
 import asyncio
+import json
 import unicodedata
 
 import pytest
@@ -40,6 +41,7 @@ async def test_concurrent_signups_create_one_account(client):
         ("ho\x00st@example.com", PASSWORD, "email"),
         (EMAIL, "x" * 7, "password"),
         (EMAIL, "x" * 129, "password"),
+        (EMAIL, unicodedata.normalize("NFD", "ệ" * 7), "password"),
     ],
 )
 async def test_signup_names_the_invalid_field(client, email, password, field):
@@ -51,7 +53,13 @@ async def test_signup_names_the_invalid_field(client, email, password, field):
 
 @pytest.mark.parametrize(
     "typed_email",
-    [EMAIL, " Host@Example.COM ", "ｈｏｓｔ＠ｅｘａｍｐｌｅ．ｃｏｍ\u3000", "host@example。com"],
+    [
+        EMAIL,
+        " Host@Example.COM ",
+        "ｈｏｓｔ＠ｅｘａｍｐｌｅ．ｃｏｍ\u3000",
+        "host@example。com",
+        "\u202ahost@example.com\u200b",
+    ],
 )
 async def test_login_accepts_email_as_typed(client, typed_email):
     await sign_up(client)
@@ -59,13 +67,31 @@ async def test_login_accepts_email_as_typed(client, typed_email):
     assert (await log_in(client, typed_email)).status_code == 200
 
 
-async def test_login_accepts_decomposed_password(client):
-    password = "mật khẩu của tôi"
+@pytest.mark.parametrize("password", ["mật khẩu của tôi", "ệ" * 128], ids=["short", "longest"])
+async def test_login_accepts_decomposed_password(client, password):
     await sign_up(client, password=unicodedata.normalize("NFC", password))
 
     response = await log_in(client, password=unicodedata.normalize("NFD", password))
 
     assert response.status_code == 200
+
+
+@pytest.mark.parametrize("field", ["email", "password"])
+async def test_signup_rejects_lone_surrogate(client, field):
+    body = {"email": EMAIL, "password": PASSWORD}
+    body[field] = f"\ud800{body[field]}"
+
+    response = await client.post(
+        "/auth/signup", content=json.dumps(body), headers={"Content-Type": "application/json"}
+    )
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+async def test_password_is_not_truncated_at_nul(client):
+    await sign_up(client, password=f"{PASSWORD}\x00suffix")
+
+    assert get_error(await log_in(client)) == (401, "wrong_password")
 
 
 async def test_login_accepts_optional_oauth2_fields(client):

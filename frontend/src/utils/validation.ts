@@ -29,6 +29,8 @@ export type ValidationErrorKey =
 
 // Only the shape is checked here. The server decides which addresses exist.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/;
+// Pasted text can include invisible format characters, such as U+200B.
+const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
 const RESET_CODE_PATTERN = new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`);
 
 function requireThat(
@@ -52,7 +54,7 @@ const emailSchema = z
   .string()
   .normalize('NFKC')
   // A Chinese keyboard types the ideographic full stop, which NFKC keeps.
-  .overwrite((email) => email.replace(/。/g, '.'))
+  .overwrite((email) => email.replace(/。/g, '.').replace(FORMAT_CHARACTER_PATTERN, ''))
   .trim()
   .toLowerCase()
   .check(
@@ -63,6 +65,7 @@ const emailSchema = z
 
 const passwordSchema = z
   .string()
+  .normalize('NFKC')
   .check(requireLength(1, 'passwordRequired'), limitLength(MAX_PASSWORD_LENGTH, 'passwordTooLong'));
 
 const newPasswordSchema = passwordSchema.check(
@@ -72,7 +75,7 @@ const newPasswordSchema = passwordSchema.check(
 const resetCodeSchema = z
   .string()
   .normalize('NFKC')
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => code.replace(/[\s-]/g, '').replace(FORMAT_CHARACTER_PATTERN, ''))
   .check(requireThat((code) => RESET_CODE_PATTERN.test(code), 'codeInvalid'));
 
 const optionalTermSchema = lineSchema.check(limitLength(MAX_TERM_LENGTH, 'termTooLong'));

@@ -18,12 +18,14 @@ function getErrors(schema: z.ZodType, input: unknown) {
 }
 
 describe('e-mail', () => {
-  test.each([' Host@Example.COM ', 'ｈｏｓｔ＠ｅｘａｍｐｌｅ．ｃｏｍ', 'host@example。com'])(
-    'normalises %j',
-    (input) => {
-      expect(resetRequestSchema.parse({ email: input })).toEqual({ email });
-    },
-  );
+  test.each([
+    ' Host@Example.COM ',
+    'ｈｏｓｔ＠ｅｘａｍｐｌｅ．ｃｏｍ',
+    'host@example。com',
+    '\u202ahost@example.com\u200b',
+  ])('normalises %j', (input) => {
+    expect(resetRequestSchema.parse({ email: input })).toEqual({ email });
+  });
 
   test.each([
     ['  ', 'emailRequired'],
@@ -50,6 +52,7 @@ describe('password', () => {
     ['', 'passwordRequired'],
     ['1234567', 'passwordTooShort'],
     ['😀😀😀😀', 'passwordTooShort'],
+    ['ệ'.repeat(7).normalize('NFD'), 'passwordTooShort'],
     ['a'.repeat(129), 'passwordTooLong'],
   ])('rejects %j at sign-up', (input, expected) => {
     expect(getErrors(signUpSchema, { email, password: input })).toEqual([expected]);
@@ -64,7 +67,7 @@ test('reports the errors of all fields together', () => {
 });
 
 describe('reset code', () => {
-  test.each(['123 456', '１２３４５６', '123-456\n'])('normalises %j', (code) => {
+  test.each(['123 456', '１２３４５６', '123-456\n', '\u200e123456'])('normalises %j', (code) => {
     expect(passwordResetSchema.parse({ email, password, code }).code).toBe('123456');
   });
 
