@@ -49,7 +49,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     suppress_message_logging()
 
     app.include_router(auth.router, max_body_size=MAX_AUTH_BODY_SIZE)
-    app.include_router(account.router)
+    app.include_router(account.router, max_body_size=MAX_AUTH_BODY_SIZE)
     app.include_router(limits.router)
     app.include_router(health.router)
     app.include_router(summary.router, max_body_size=MAX_SUMMARY_BODY_SIZE)

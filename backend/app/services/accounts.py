@@ -1,4 +1,4 @@
-"""Creates, finds, changes and deletes accounts. Every `email` is already normalised."""
+"""Creates, finds, changes and deletes accounts. `email` and `password` are already normalised."""
 
 from uuid import UUID
 
@@ -20,6 +20,9 @@ class AccountService:
 
     async def find_by_email(self, email: str) -> Account | None:
         return await self._find_account(col(Account.email) == email)
+
+    async def find_by_uid(self, uid: UUID) -> Account | None:
+        return await self._find_account(col(Account.uid) == uid)
 
     async def create_password_account(self, email: str, password: str) -> Account:
         account = Account(email=email, password_hash=await hash_password(password))

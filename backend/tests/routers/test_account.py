@@ -1,4 +1,4 @@
-from tests.accounts import get_account, get_error, refresh_tokens, sign_up
+from tests.accounts import get_account, get_error, log_out, refresh_tokens, sign_up
 
 
 async def test_deletion_removes_only_that_account(client, auth_headers, database):
@@ -19,6 +19,26 @@ async def test_deletion_invalidates_tokens(client, tokens, auth_headers):
 
     assert (await get_account(client, tokens["access_token"])).status_code == 401
     assert (await refresh_tokens(client, tokens["refresh_token"])).status_code == 401
+
+
+async def get_account_status(client, uid):
+    return (await client.post("/account/status", json={"uid": uid})).json()
+
+
+async def test_status_reports_a_deleted_account(client, access_token, auth_headers):
+    uid = (await get_account(client, access_token)).json()["uid"]
+
+    await client.delete("/account", headers=auth_headers)
+
+    assert await get_account_status(client, uid) == {"isDeleted": True}
+
+
+async def test_status_does_not_report_revoked_tokens_as_a_deletion(client, tokens):
+    uid = (await get_account(client, tokens["access_token"])).json()["uid"]
+
+    await log_out(client, tokens["refresh_token"])
+
+    assert await get_account_status(client, uid) == {"isDeleted": False}
 
 
 async def test_acceptance_12_signup_after_deletion_gives_a_new_uid(

@@ -72,6 +72,10 @@ export class FakeAccounts {
     return { uid: account.uid, email: account.email };
   }
 
+  hasAccount(uid: string): boolean {
+    return [...this.accountsByEmail.values()].some((account) => account.uid === uid);
+  }
+
   deleteAccount(email: string): void {
     this.accountsByEmail.delete(email);
     this.revokeTokens(email);

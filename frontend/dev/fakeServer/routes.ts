@@ -52,6 +52,10 @@ export function answerRequest(
       const { email, code, password } = request.body as Schemas['PasswordResetRequest'];
       return accounts.resetPassword(email, code, password);
     }
+    case 'POST /account/status':
+      return {
+        isDeleted: !accounts.hasAccount((request.body as Schemas['AccountStatusRequest']).uid),
+      };
     default:
       return answerSignedInRequest(request, accounts, script);
   }

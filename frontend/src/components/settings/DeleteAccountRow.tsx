@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useCommand } from '../../hooks/useCommand';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { usePlanState } from '../../hooks/usePlanState';
-import { deleteAccount } from '../../store/auth/thunks';
+import { deleteAccount } from '../../store/auth/deletion';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { InlineMessage } from '../common/InlineMessage';

@@ -104,6 +104,13 @@ export class ApiClient {
     await this.sendAuthorized((init) => this.client.DELETE('/account', init));
   }
 
+  async isAccountDeleted(uid: string): Promise<boolean> {
+    const status = await sendRequest((signal) =>
+      this.client.POST('/account/status', { body: { uid }, signal }),
+    );
+    return status.isDeleted;
+  }
+
   getLimits(): Promise<Limits> {
     return sendRequest((signal) => this.client.GET('/limits', { signal }));
   }

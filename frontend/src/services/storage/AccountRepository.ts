@@ -2,14 +2,22 @@ import type { Lang } from '../../types/language';
 import type { UserProfile } from '../../types/profile';
 import type { Account } from '../api/types';
 import {
+  DELETION_REQUEST_PREFIX,
   DEVICE_PREFIX,
   getAccountPrefix,
   getProfileKey,
   READER_LANG_KEY,
   SESSION_KEY,
 } from './keys';
+import type { MeetingRepository } from './MeetingRepository';
 import type { RecordStore } from './RecordStore';
-import { langSchema, profileSchema, sessionSchema } from './schemas';
+import { deletionRequestSchema, langSchema, profileSchema, sessionSchema } from './schemas';
+
+/** A request to delete an account on the server, whose outcome this phone has not acted on. */
+export interface DeletionRequest {
+  uid: string;
+  requestedAtMs: number;
+}
 
 function createDefaultProfile({ uid, email }: Account, readerLang: Lang): UserProfile {
   return {
@@ -30,7 +38,10 @@ function createDefaultProfile({ uid, email }: Account, readerLang: Lang): UserPr
 
 /** Which account is signed in, and each account's profile. */
 export class AccountRepository {
-  constructor(private readonly records: RecordStore) {}
+  constructor(
+    private readonly records: RecordStore,
+    private readonly meetings: MeetingRepository,
+  ) {}
 
   loadSignedInAccount(): Promise<Account | null> {
     return this.records.read(SESSION_KEY, sessionSchema);
@@ -56,7 +67,12 @@ export class AccountRepository {
   /** Fields that are not stored take their defaults, which depend on `deviceLang`. */
   async loadProfile(account: Account, deviceLang: Lang): Promise<UserProfile> {
     const stored = await this.records.read(getProfileKey(account.uid), profileSchema);
-    return { ...createDefaultProfile(account, deviceLang), ...stored, email: account.email };
+    // A lost profile must not give the free meeting back.
+    const freeMeetingUsed =
+      stored?.freeMeetingUsed ??
+      (await this.meetings.hasEndedMeetingWithSpeech(account.uid).catch(() => false));
+    const defaults = createDefaultProfile(account, deviceLang);
+    return { ...defaults, ...stored, freeMeetingUsed, email: account.email };
   }
 
   /** Changes only the given fields of the stored profile; `profile` is used if none is stored. */
@@ -67,8 +83,23 @@ export class AccountRepository {
     }));
   }
 
-  /** Removes every record of the account, and the device's record of its sign-in. */
-  deleteAccount(uid: string): Promise<void> {
-    return this.records.removeTree(getAccountPrefix(uid), [DEVICE_PREFIX]);
+  /** Removes every record of the account and, if it is signed in, the device's records. */
+  deleteAccount(uid: string, { isSignedIn }: { isSignedIn: boolean }): Promise<void> {
+    return this.records.removeTree(getAccountPrefix(uid), isSignedIn ? [DEVICE_PREFIX] : []);
+  }
+
+  async loadDeletionRequests(): Promise<DeletionRequest[]> {
+    const keys = await this.records.listKeys(DELETION_REQUEST_PREFIX);
+    const results = await this.records.readMany(keys, deletionRequestSchema);
+    return results.flatMap((result) => (result.kind === 'valid' ? [result.data] : []));
+  }
+
+  saveDeletionRequest(uid: string, requestedAtMs: number): Promise<void> {
+    const key = DELETION_REQUEST_PREFIX + uid;
+    return this.records.write(key, deletionRequestSchema, { uid, requestedAtMs });
+  }
+
+  removeDeletionRequest(uid: string): Promise<void> {
+    return this.records.remove(DELETION_REQUEST_PREFIX + uid);
   }
 }

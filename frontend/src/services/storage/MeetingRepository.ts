@@ -1,4 +1,5 @@
 import type { Meeting } from '../../types/meeting';
+import { hasSpeech } from '../../utils/text';
 import { getIndexEntryKey, getMeetingPrefix } from './keys';
 import { rebuildMeeting } from './rebuildMeeting';
 import type { RecordStore } from './RecordStore';
@@ -28,6 +29,14 @@ export class MeetingRepository {
       }),
     );
     return meetings.filter((meeting) => meeting !== null);
+  }
+
+  async hasEndedMeetingWithSpeech(uid: string): Promise<boolean> {
+    for (const { id, status } of await this.loadMeetings(uid)) {
+      if (status === 'live' || status === 'paused') continue;
+      if ((await this.segments.loadSegments(uid, id)).some(hasSpeech)) return true;
+    }
+    return false;
   }
 
   saveMeeting(uid: string, meeting: Meeting): Promise<void> {

@@ -2,7 +2,7 @@ import type { Segment } from '../../types/meeting';
 import { AppError } from '../api/errors';
 import { getAccountPrefix, getMeetingPrefix, getSegmentPageKey, groupPagesByMeeting } from './keys';
 import type { RecordStore } from './RecordStore';
-import { segmentPageSchema } from './schemas';
+import { searchablePageSchema, segmentPageSchema } from './schemas';
 
 /** Part of format 1: a segment's page is derived from its index. */
 export const SEGMENTS_PER_PAGE = 100;
@@ -20,10 +20,15 @@ export class SegmentRepository {
     return groupPagesByMeeting(await this.records.listKeys(getAccountPrefix(uid)));
   }
 
-  /** An unreadable page is reported and reads as empty. */
-  async loadPage(uid: string, meetingId: string, pageNumber: number): Promise<Segment[]> {
-    const key = getSegmentPageKey(uid, meetingId, pageNumber);
-    return (await this.records.read(key, segmentPageSchema)) ?? [];
+  /** Validates only the texts, and skips unreadable pages. */
+  async loadSegmentsForSearch(
+    uid: string,
+    meetingId: string,
+    pageNumbers: readonly number[],
+  ): Promise<Segment[]> {
+    const keys = pageNumbers.map((pageNumber) => getSegmentPageKey(uid, meetingId, pageNumber));
+    const pages = await this.records.readMany(keys, searchablePageSchema);
+    return pages.flatMap((page) => (page.kind === 'valid' ? page.data : []));
   }
 
   /** Skips unreadable pages. Rejects if the meeting has pages and none of them is readable. */
@@ -40,7 +45,8 @@ export class SegmentRepository {
 
   async loadLastSegment(uid: string, meetingId: string): Promise<Segment | null> {
     for (const pageNumber of (await this.listPages(uid, meetingId)).reverse()) {
-      const segment = (await this.loadPage(uid, meetingId, pageNumber)).at(-1);
+      const key = getSegmentPageKey(uid, meetingId, pageNumber);
+      const segment = (await this.records.read(key, segmentPageSchema))?.at(-1);
       if (segment) return segment;
     }
     return null;

@@ -24,9 +24,10 @@ export function createRepositories(
   const records = new RecordStore(store, reportProblem);
   const segments = new SegmentRepository(records);
   const summaries = new SummaryRepository(records);
+  const meetings = new MeetingRepository(records, segments, summaries);
   return {
-    accounts: new AccountRepository(records),
-    meetings: new MeetingRepository(records, segments, summaries),
+    accounts: new AccountRepository(records, meetings),
+    meetings,
     segments,
     summaries,
     openMeetingStore: (uid, meetingId) => records.openScope(getMeetingPrefix(uid, meetingId)),

@@ -4,6 +4,7 @@ export const DEVICE_PREFIX = 'device/';
 export const SESSION_KEY = `${DEVICE_PREFIX}session`;
 export const READER_LANG_KEY = `${DEVICE_PREFIX}readerLang`;
 export const REMOVAL_PREFIX = 'removal/';
+export const DELETION_REQUEST_PREFIX = 'deletionRequest/';
 
 const MEETING_KEY_PATTERN = /^account\/[^/]+\/meeting\/([^/]+)\/(?:segments\/(\d+)$)?/;
 

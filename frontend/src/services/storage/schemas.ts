@@ -16,6 +16,8 @@ const textByLangSchema = z.partialRecord(langSchema, z.string());
 
 export const sessionSchema = z.object({ uid: z.string(), email: z.string() });
 
+export const deletionRequestSchema = z.object({ uid: z.string(), requestedAtMs: z.number() });
+
 export const prefixListSchema = z.array(z.string().min(1));
 
 export const profileSchema = z.object({
@@ -64,6 +66,16 @@ export const segmentPageSchema: z.ZodType<Segment[]> = z.array(
     extraTranslations: textByLangSchema.optional(),
     isBookmarked: z.boolean().optional(),
   }),
+);
+
+/** A search reads every page, and validating each field would cost as much as parsing it. */
+export const searchablePageSchema = z.custom<Segment[]>(
+  (page) =>
+    Array.isArray(page) &&
+    page.every(
+      (segment: Partial<Segment> | null) =>
+        typeof segment?.originalText === 'string' && typeof segment.translatedText === 'string',
+    ),
 );
 
 const summarySchema = z.object({

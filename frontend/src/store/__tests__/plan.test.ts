@@ -9,10 +9,12 @@ import { selectProfile } from '../profile/selectors';
 import {
   advanceTime,
   createSegment,
+  findKey,
   launchSignedIn,
   launchStore,
   launchWithMeeting,
   MEETING_ID,
+  seedMeeting,
   seedServices,
   type TestStore,
 } from './testStore';
@@ -70,6 +72,21 @@ describe('the free meeting', () => {
 
     expect(getPlanState(store)).toBe(expected);
   });
+
+  test.each([
+    ['summarized', 1, 'freeUsed'],
+    ['ended', 1, 'freeUsed'],
+    ['ended', 0, 'freeAvailable'],
+    ['paused', 1, 'freeAvailable'],
+  ] as const)(
+    'with a corrupt profile, a %s meeting with %d finals gives %s',
+    async (status, segmentCount, expected) => {
+      const services = await seedMeeting({ status, segmentCount });
+      services.keyValueStore.values.set(findKey(services, '/profile'), '{');
+
+      expect(getPlanState(await launchStore(services))).toBe(expected);
+    },
+  );
 });
 
 describe('the check at launch', () => {

@@ -1,3 +1,4 @@
+import { finishAccountDeletions } from '../auth/deletion';
 import { restoreSession } from '../auth/session';
 import { ignoreReportedError } from '../ignoreReportedError';
 import { checkPlan } from '../plan/thunks';
@@ -10,14 +11,20 @@ import { connectivityChanged } from './slice';
 export function initializeApp(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, repositories }) => {
     services.network.subscribe((isOnline) => {
-      if (isOnline !== selectIsOnline(getState())) dispatch(connectivityChanged(isOnline));
+      if (isOnline === selectIsOnline(getState())) return;
+      dispatch(connectivityChanged(isOnline));
+      if (isOnline) void dispatch(finishAccountDeletions());
     });
-    // Renewals and approved purchases reach the store's records while the app is in the background.
-    services.device.subscribeToForeground(() => void dispatch(checkPlan()));
+    services.device.subscribeToForeground(() => {
+      // Renewals and approved purchases reach the store while the app is in the background.
+      void dispatch(checkPlan());
+      void dispatch(finishAccountDeletions());
+    });
 
     await repositories.finishDeletions().catch(ignoreReportedError);
     const deviceLang = await repositories.accounts.loadDeviceLang();
     if (deviceLang) dispatch(deviceLangLoaded(deviceLang));
     await dispatch(restoreSession());
+    void dispatch(finishAccountDeletions());
   };
 }

@@ -9,15 +9,12 @@ export interface AuthState {
   uid: string | null;
   /** True from the server's rejection of the refresh token until the next sign-in. */
   isSessionExpired: boolean;
-  /** True after a deletion request got no response: the server may have carried it out. */
-  isDeletionUnconfirmed: boolean;
 }
 
 const initialState: AuthState = {
   status: 'loading',
   uid: null,
   isSessionExpired: false,
-  isDeletionUnconfirmed: false,
 };
 
 const authSlice = createSlice({
@@ -37,15 +34,11 @@ const authSlice = createSlice({
     sessionExpired(state) {
       state.isSessionExpired = true;
     },
-    deletionWentUnanswered(state) {
-      state.isDeletionUnconfirmed = true;
-    },
     accountDeleted(state) {
       state.isSessionExpired = false;
     },
   },
 });
 
-export const { signedIn, signedOut, sessionExpired, deletionWentUnanswered, accountDeleted } =
-  authSlice.actions;
+export const { signedIn, signedOut, sessionExpired, accountDeleted } = authSlice.actions;
 export const authReducer = authSlice.reducer;
