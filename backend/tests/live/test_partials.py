@@ -1,6 +1,5 @@
 """When partials are requested, reused, pre-empted and discarded."""
 
-
 from app.services.live.partial_limits import PartialCooldown
 from app.services.processors import ProcessorError
 from tests.live.audio import PAUSE, build_audio, build_utterances, read_chunks

@@ -80,8 +80,10 @@ class Pipeline:
         """
         try:
             async with asyncio.TaskGroup() as tasks:
-                tasks.create_task(self._sequencer.send_messages())
                 tasks.create_task(self._read_messages(messages))
+                # Awaited here because it ends last: before Python 3.13, a task that fails after
+                # the group's body has ended leaves the caller marked as cancelled.
+                await self._sequencer.send_messages()
         finally:
             self._sequencer.cancel()
 

@@ -11,6 +11,9 @@ FRAME_MS = 32
 FRAME_SAMPLES = 512
 # The model reads each frame together with the end of the previous one.
 CONTEXT_SAMPLES = 64
+SAMPLE_BYTES = 2
+FRAME_BYTES = FRAME_SAMPLES * SAMPLE_BYTES
+WINDOW_BYTES = (CONTEXT_SAMPLES + FRAME_SAMPLES) * SAMPLE_BYTES
 STATE_SHAPE = (1, 1, 128)
 MODEL_PATH = "silero_vad/data/silero_vad_16k_sequence.onnx"
 
@@ -33,15 +36,16 @@ class VoiceActivityDetector:
         self._cell_state = np.zeros(STATE_SHAPE, np.float32)
         # Frames are aligned to meeting time, so a resumed connection scores the same frames.
         frame_offset = first_seq * CHUNK_SAMPLES % FRAME_SAMPLES
-        self._samples = np.zeros(CONTEXT_SAMPLES + frame_offset, np.float32)
+        self._pcm = bytes((CONTEXT_SAMPLES + frame_offset) * SAMPLE_BYTES)
 
     def score_chunk(self, pcm: bytes) -> list[float]:
         """Return the speech probability of each of the 3 or 4 frames that this chunk completes."""
-        samples = np.concatenate((self._samples, np.frombuffer(pcm, "<i2") / np.float32(32768)))
-        window = CONTEXT_SAMPLES + FRAME_SAMPLES
-        offsets = range(0, len(samples) - window + 1, FRAME_SAMPLES)
-        frames = np.array([samples[offset : offset + window] for offset in offsets])
-        self._samples = samples[len(frames) * FRAME_SAMPLES :]
+        pcm = self._pcm + pcm
+        offsets = range(0, len(pcm) - WINDOW_BYTES + 1, FRAME_BYTES)
+        windows = b"".join([pcm[offset : offset + WINDOW_BYTES] for offset in offsets])
+        self._pcm = pcm[len(offsets) * FRAME_BYTES :]
+        frames = np.frombuffer(windows, "<i2").astype(np.float32).reshape(len(offsets), -1)
+        frames /= 32768
         probabilities, self._hidden_state, self._cell_state = self._model.run(
             ["speech_probs", "hn", "cn"],
             {"input": frames, "h": self._hidden_state, "c": self._cell_state},
