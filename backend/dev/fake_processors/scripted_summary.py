@@ -10,12 +10,12 @@ from dev.fake_processors.scripted_speech import find_script_line
 
 JsonObject = dict[str, Any]
 
-_TRANSCRIPT_LINE = re.compile(r"^\[(\d+)\] (.*)$", re.MULTILINE)
+_NUMBERED_LINE = re.compile(r"^\[(\d+)\] (.*)$", re.MULTILINE)
 
 
 def summarize_transcript(transcript: str, lang: Lang) -> JsonObject:
     notes = []
-    for index, text in _TRANSCRIPT_LINE.findall(transcript):
+    for index, text in _NUMBERED_LINE.findall(transcript):
         line = find_script_line(text)
         title, point = (line.topic, line.point) if line else (UNSCRIPTED_TOPIC, UNSCRIPTED_POINT)
         notes.append(
@@ -28,6 +28,13 @@ def summarize_transcript(transcript: str, lang: Lang) -> JsonObject:
         if line and line.action_item:
             notes.append(_build_action_item(line, int(index), lang))
     return _merge_notes(notes)
+
+
+def group_headings(headings: str) -> JsonObject:
+    numbers_by_heading: dict[str, list[int]] = {}
+    for number, heading in _NUMBERED_LINE.findall(headings):
+        numbers_by_heading.setdefault(heading, []).append(int(number))
+    return {"groups": list(numbers_by_heading.values())}
 
 
 def merge_note_lines(note_lines: str) -> JsonObject:

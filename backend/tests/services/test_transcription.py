@@ -18,6 +18,8 @@ PCM = bytes(32_000)
         "字幕由 Amara.org 社群提供",
         "Subtitles by the Amara.org community",
         "中文字幕志愿者 杨茜茜",
+        "字幕:J Chong",
+        "Please subscribe to my channel!",
         "请不吝点赞 订阅 转发 打赏支持明镜与点点栏目",
         "請不吝點贊 訂閱 轉發 打賞支持明鏡與點點欄目",
         "優優獨播劇場——YoYo Television Series Exclusive",
@@ -68,6 +70,16 @@ def test_speech_beside_hallucination_is_kept(text, expected_text):
         "The number is 8 8 8 8 8 8 8 8.",
         "1,000,000,000,000,000 dong",
         "会議の資料を送ります。",
+        "谢谢观看我们的演示",
+        "The account is 0 0 0 0 0 0 0 0 0 0 0 0 1 5.",
+        "không chín " * 6 + "nhé",
+        "1.5 mm, 1.5 mm, 1.5 mm, 1.5 mm",
+        "Model [A] is cheaper than [B].",
+        "(The price is too high.)",
+        "字幕：要中英文的",
+        "字幕志愿者我们已经找好了。",
+        "Please subscribe to the channel for order updates.",
+        "Anh đăng ký kênh để nhận thêm video hướng dẫn nhé",
     ],
 )
 def test_real_speech_is_unchanged(text):
@@ -94,6 +106,7 @@ def test_decomposed_vietnamese_is_composed():
         ("请发货" * 9 + "。", "请发货。"),
         ("Cảm ơn. " * 8, "Cảm ơn."),
         ("the " * 40, "the"),
+        ("0 " * 100, "0"),
     ],
 )
 def test_repetition_loop_is_collapsed(text, expected_text):

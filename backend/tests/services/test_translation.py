@@ -54,6 +54,35 @@ async def test_wrong_language_is_retried(stub, stub_processors):
     assert await translate_text(stub_processors, "What is the price?", "vi") == "Giá bao nhiêu?"
 
 
+@pytest.mark.parametrize(
+    ("text", "target_lang", "answer"),
+    [
+        ("A USB-C to Lightning cable", "zh", "USB-C to Lightning 线"),
+        ("The Made in China label", "zh", "Made in China 标签"),
+        ("Taffeta, chiffon, jacquard, satin fabric", "vi", "Vải taffeta, chiffon, jacquard, satin"),
+        ("王小明先生", "vi", "Ông 王小明"),
+    ],
+)
+async def test_copied_terms_are_not_wrong_language(
+    stub, stub_processors, text, target_lang, answer
+):
+    stub.queue_stream(answer)
+    assert await translate_text(stub_processors, text, target_lang) == answer
+
+
+@pytest.mark.parametrize(
+    ("text", "answer"),
+    [
+        ("Quality inspection certificate", "Quality inspection certificate"),
+        ("Please ask the manager to call", "Please ask 经理 to call"),
+    ],
+)
+async def test_untranslated_speech_fails(stub, stub_processors, text, answer):
+    stub.queue_stream(answer)
+    with pytest.raises(ProcessorError):
+        await translate_text(stub_processors, text, "zh")
+
+
 async def test_wrong_language_never_reaches_progress(stub, stub_processors):
     stub.queue_stream("It", " is", " 5", " dollars.")
     progress = []

@@ -1,5 +1,6 @@
 """The summary as the model writes it, and its check against the transcript."""
 
+import math
 from collections.abc import Sequence
 from typing import Annotated
 
@@ -50,6 +51,30 @@ class DraftActionItem(DraftModel):
 class Draft(DraftModel):
     topics: list[DraftTopic]
     action_items: list[DraftActionItem]
+
+
+Note = DraftTopic | DraftActionItem
+
+
+def list_notes(drafts: Sequence[Draft]) -> list[Note]:
+    notes: list[Note] = []
+    for draft in drafts:
+        notes += [*draft.topics, *draft.action_items]
+    return notes
+
+
+def join_drafts(drafts: Sequence[Draft]) -> Draft:
+    """Combine drafts about different subjects, in meeting order."""
+    if len(drafts) == 1:
+        return drafts[0]
+    notes = sorted(
+        list_notes(drafts),
+        key=lambda note: math.inf if note.segment_index is None else note.segment_index,
+    )
+    return Draft(
+        topics=[note for note in notes if isinstance(note, DraftTopic)],
+        action_items=[note for note in notes if isinstance(note, DraftActionItem)],
+    )
 
 
 def verify_draft(draft: Draft, segments: Sequence[SummarySegment]) -> SummaryContent:

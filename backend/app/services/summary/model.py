@@ -13,13 +13,13 @@ from app.services.processors import ChatRequest, InvalidOutputError, ProcessorEr
 from app.services.summary.chunking import pack_lines
 from app.services.text.glossary import find_translation_hints
 from app.services.text.language import is_wrong_language
-from app.services.text.prompts import LANGUAGE_NAMES, delimit_sections, format_glossary
+from app.services.text.prompts import LANGUAGE_NAMES, delimit_sections
 
 Answer = TypeVar("Answer", bound=BaseModel)
 Result = TypeVar("Result")
 
 # Reserved in every request for the longest system prompt with its tags, and for the glossary.
-_PROMPT_TOKENS = 450
+_PROMPT_TOKENS = 480
 _GLOSSARY_TOKENS = 250
 _MAX_ANSWER_TOKENS = 4000
 # Vietnamese text inside JSON needs about this many.
@@ -53,7 +53,7 @@ class SummaryModel:
         self.answer_tokens = min(input_tokens // 3, _MAX_ANSWER_TOKENS)
 
     async def request_answer(
-        self, prompt: str, tag: str, content: str, answer_type: type[Answer]
+        self, prompt: str, tag: str, content: str, answer_type: type[Answer], **prompt_values: int
     ) -> Answer:
         """Send `content` inside `tag`, and return the validated answer."""
         request = ChatRequest(
@@ -61,6 +61,7 @@ class SummaryModel:
             system_prompt=prompt.format(
                 language=LANGUAGE_NAMES[self._lang],
                 max_words=self.answer_tokens // _TOKENS_PER_WORD,
+                **prompt_values,
             ),
             user_message=delimit_sections(
                 {"glossary": self._format_glossary(content), tag: content}
@@ -78,8 +79,8 @@ class SummaryModel:
 
     def check_language(self, texts: Iterable[str]) -> None:
         text = "\n".join(texts)
-        terms = find_translation_hints(self._glossary, text, self._lang).values()
-        if is_wrong_language(text, self._lang, terms):
+        hints = find_translation_hints(self._glossary, text, self._lang)
+        if is_wrong_language(text, self._lang, [hint.term for hint in hints]):
             raise InvalidOutputError(f"the summary is not in summary_lang={self._lang}")
 
     # The app repeats a failed summary. A rate limit is waited out here instead, because the
@@ -98,7 +99,7 @@ class SummaryModel:
 
     def _format_glossary(self, content: str) -> str:
         hints = find_translation_hints(self._glossary, content, self._lang)
-        chunks = pack_lines(format_glossary(hints).splitlines(), _GLOSSARY_TOKENS)
+        chunks = pack_lines((hint.prompt_line for hint in hints), _GLOSSARY_TOKENS)
         return "\n".join(chunks[0]) if chunks else ""
 
 

@@ -4,6 +4,7 @@ Each word adds evidence for a language: much for a function word, little for a w
 borrowed, and almost none for a name.
 """
 
+import re
 from collections import defaultdict
 from collections.abc import Iterable
 from typing import Literal
@@ -26,7 +27,11 @@ _FIRST_WORD_WEIGHT = 0.25
 _NAME_WEIGHT = 0.001
 
 _FREQUENT_WORDS = vocabulary.VIETNAMESE_MARKERS | vocabulary.AMBIGUOUS_ENGLISH_WORDS
+_MARKERS = vocabulary.CHINESE_MARKERS | vocabulary.ENGLISH_MARKERS | vocabulary.VIETNAMESE_MARKERS
 _LATIN_WORD = regex.compile(r"\p{Latin}+(?:'\p{Latin}+)?")
+_WORD_OR_HAN = regex.compile(rf"{_LATIN_WORD.pattern}|\p{{Han}}")
+# "A-100", "US$500", and e-mail and web addresses.
+_CODE = re.compile(r"\b(?:[A-Z]+[-$]?\d[\w-]*|[\w.+-]+@[\w.-]+|(?:www\.|https?:)[!-~]+)", re.ASCII)
 _HAN = regex.compile(r"\p{Han}")
 _KANA = regex.compile(r"[\p{Hiragana}\p{Katakana}]")
 # μ and Ω appear in units.
@@ -51,11 +56,24 @@ def choose_target_lang(spoken_lang: Lang | None, source_lang: Lang, target_lang:
 
 def is_wrong_language(text: str, expected_lang: Lang, terms: Iterable[str] = ()) -> bool:
     """Tell whether `text` is in another language. Names, numbers and `terms` suit any language."""
-    for term in terms:
-        text = text.replace(term, " ")
+    for term in sorted(terms, key=len, reverse=True):
+        text = re.sub(re.escape(term), " ", text, flags=re.IGNORECASE)
     scores = _score_languages(text)
     best_score = max(scores.values(), default=0)
     return best_score >= _HAN_WEIGHT and best_score > scores.get(expected_lang, 0)
+
+
+def is_language_apart_from_copied_words(text: str, expected_lang: Lang, source_text: str) -> bool:
+    """Tell whether `text` is in `expected_lang` without the names and terms of `source_text`.
+
+    They can outnumber the other words of a correct translation, as in "USB-C to Lightning 线".
+    """
+    copied_words = set(_WORD_OR_HAN.findall(source_text.lower())) - _MARKERS
+    remainder = _WORD_OR_HAN.sub(
+        lambda word: "" if word[0].lower() in copied_words else word[0], text
+    )
+    scores = _score_languages(remainder)
+    return scores.pop(expected_lang, 0) > max(scores.values(), default=0)
 
 
 def is_clearly_language(text: str, expected_lang: Lang) -> bool:
@@ -65,7 +83,7 @@ def is_clearly_language(text: str, expected_lang: Lang) -> bool:
 
 
 def _score_languages(text: str) -> Scores:
-    scores = _score_latin_words(_LATIN_WORD.findall(text.replace("’", "'")))
+    scores = _score_latin_words(_LATIN_WORD.findall(_CODE.sub(" ", text).replace("’", "'")))
     if not text.isascii():
         for character in _HAN.findall(text):
             is_marker = character in vocabulary.CHINESE_MARKERS
@@ -107,6 +125,8 @@ def _weigh_word(lower_word: str) -> Scores:
         return {"en": _LIKELY_WEIGHT, "vi": _BORROWABLE_WEIGHT}
     if lower_word in vocabulary.NEUTRAL_WORDS:
         return {"en": _NAME_WEIGHT, "vi": _NAME_WEIGHT}
+    if lower_word in vocabulary.VIETNAMESE_LOANWORDS:
+        return {"en": _BORROWABLE_WEIGHT, "vi": _BORROWABLE_WEIGHT}
     if not vocabulary.is_vietnamese_syllable(lower_word):
         return {"en": _BORROWABLE_WEIGHT}
     if vocabulary.has_vietnamese_only_spelling(lower_word):
@@ -119,10 +139,11 @@ def _weigh_word(lower_word: str) -> Scores:
 def _may_be_fourth_language(lower_words: list[str]) -> bool:
     """Tell whether there are enough words to judge, and too few English or Vietnamese ones."""
     word_count = len(lower_words)
-    marker_count = sum(word in vocabulary.ENGLISH_MARKERS for word in lower_words)
+    marker_count = sum(word in _MARKERS for word in lower_words)
     ambiguous_count = sum(word in vocabulary.AMBIGUOUS_ENGLISH_WORDS for word in lower_words)
     return (
         word_count > 1
+        and not vocabulary.VIETNAMESE_LOANWORDS.issuperset(lower_words)
         and marker_count < word_count / 3
         and marker_count + ambiguous_count < word_count / 2
         and sum(map(vocabulary.is_vietnamese_syllable, lower_words)) <= word_count * 2 / 3

@@ -13,10 +13,14 @@ _SENTENCE_END = regex.compile(r"(?<=[。！？])(?![。！？”」])|(?<=[.!?�
 _TO_SIMPLIFIED = OpenCC("t2s")
 
 
+def contains_han(text: str) -> bool:
+    return not text.isascii() and bool(_HAN.search(text))
+
+
 def normalize_text(text: str) -> str:
     text = unicodedata.normalize("NFC", " ".join(text.replace("\0", "").split()))
     # Japanese shares Han characters, and must keep its own forms.
-    if text.isascii() or not _HAN.search(text) or _KANA.search(text):
+    if not contains_han(text) or _KANA.search(text):
         return text
     return str(_TO_SIMPLIFIED.convert(text))
 
@@ -30,7 +34,7 @@ def fold_texts(texts: Sequence[str]) -> list[str]:
     """Apply fold_text to each of `texts` in one pass, which is several times faster."""
     lines = "\n".join(text.replace("\n", "") for text in texts)
     lines = _NON_ALPHANUMERIC.sub("", unicodedata.normalize("NFKC", lines).casefold())
-    lines = _TO_SIMPLIFIED.convert(lines) if _HAN.search(lines) else lines
+    lines = _TO_SIMPLIFIED.convert(lines) if contains_han(lines) else lines
     return lines.split("\n") if texts else []
 
 

@@ -6,6 +6,10 @@ from app.schemas.base import Lang
 
 LANGUAGE_NAMES: dict[Lang, str] = {"zh": "Simplified Chinese", "en": "English", "vi": "Vietnamese"}
 
+GLOSSARY_RULE = """\
+- <glossary> holds names and terms. "spoken form = translation" is required. Spell a name or code \
+without "=" as given, and translate any other term."""
+
 _TAG_START = re.compile(r"<(?=\s*/|[A-Za-z|])")
 
 
@@ -16,10 +20,6 @@ def delimit_sections(texts_by_tag: dict[str, str]) -> str:
         for tag, text in texts_by_tag.items()
         if text
     )
-
-
-def format_glossary(hints: dict[str, str]) -> str:
-    return "\n".join(f"{spelling} = {translation}" for spelling, translation in hints.items())
 
 
 def estimate_tokens(text: str) -> int:

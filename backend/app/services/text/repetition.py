@@ -4,11 +4,15 @@ from collections import Counter
 
 import regex
 
+from app.services.text.vocabulary import DIGIT_NAMES
+
 _TOKEN = regex.compile(r"\p{Han}|[[\p{L}\p{M}\p{N}]--\p{Han}]+", regex.V1)
 _MAX_PHRASE_TOKENS = 60
-# People repeat short phrases ("对对对", "no, no, no") and digits, so those need more repetitions.
+# People repeat short phrases ("对对对", "no, no, no"), so those need more repetitions.
 _MIN_REPETITIONS = 4
 _MIN_REPETITIONS_BY_PHRASE_LENGTH = {1: 12, 2: 6}
+# Collapsing an account number or a list of sizes would change its meaning.
+_MIN_NUMBER_REPETITIONS = 20
 
 
 def collapse_repetition_loops(text: str) -> str:
@@ -42,8 +46,15 @@ def _find_loop(tokens: list[str], start: int) -> tuple[int, int] | None:
         if repetitions < _MIN_REPETITIONS:
             continue
         # Any longer phrase that repeats here is a multiple of this one.
-        if repetitions < _MIN_REPETITIONS_BY_PHRASE_LENGTH.get(length, _MIN_REPETITIONS):
+        if repetitions < _get_min_repetitions(tokens[start : start + length]):
             return None
         # The recogniser's token limit can cut the last repetition short.
         return start + length, end if end == len(tokens) else start + repetitions * length
     return None
+
+
+def _get_min_repetitions(phrase: list[str]) -> int:
+    number_count = sum(token.isnumeric() or token in DIGIT_NAMES for token in phrase)
+    if 2 * number_count >= len(phrase):
+        return _MIN_NUMBER_REPETITIONS
+    return _MIN_REPETITIONS_BY_PHRASE_LENGTH.get(len(phrase), _MIN_REPETITIONS)

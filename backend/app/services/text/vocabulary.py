@@ -35,12 +35,24 @@ AMBIGUOUS_ENGLISH_WORDS = _parse_words(
 VIETNAMESE_MARKERS = _parse_words("""
     anh em tôi chị mình bạn chúng là của và có không được rồi vâng dạ ừ ạ nhé nha này đó đây thì
     cho với cũng đã sẽ đang chưa cảm cám ơn xin chào lỗi đúng tốt vậy sao gì khi nghe nhanh xong
-    hôm nay bên giá hàng gửi một hai bốn năm sáu bảy tám chín mười trăm nghìn triệu
+    hôm nay bên giá hàng gửi một hai bốn năm sáu bảy tám chín mười trăm nghìn triệu alo
+""")
+
+# The usual Vietnamese words for these things, so a correct translation can consist of them.
+VIETNAMESE_LOANWORDS = _parse_words("""
+    acrylic camera carton catalog catalogue container cotton demo email fax feet file inch inox
+    internet ion laptop laser lithium logo marketing menu model nylon online pallet polyester
+    robot showroom silicone size spandex taxi vest video visa website
 """)
 
 # Written the same way in all three languages.
 NEUTRAL_WORDS = _parse_words("""
     ok okay oh ah uh um hm hmm mm cm km m kg g mg ml l kw kwh v w hz pcs ppm usd vnd rmb cny eur x
+    cbm db dpi ft gb gsm kb khz kv lb lbs mah mb mhz mpa nm oz psi rpm
+""")
+
+DIGIT_NAMES = _parse_words("""
+    zero oh one two three four five six seven eight nine không một hai ba bốn năm sáu bảy tám chín
 """)
 
 _TONE_MARKS = dict.fromkeys(map(ord, "\u0300\u0301\u0303\u0309\u0323"))

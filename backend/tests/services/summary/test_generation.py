@@ -13,12 +13,18 @@ from tests.services.summary.builders import build_draft, build_request, build_to
 from tests.stub_processor import build_processor_settings
 
 LONG_MEETING = [f"The price of item {index} is now {index * 3} dollars." for index in range(3000)]
+MEDIUM_MEETING = LONG_MEETING[:400]
 LONG_DRAFT = build_draft([build_topic(points=["The price of this item is agreed."] * 40)])
 
 
 def list_sections(stub, tag):
     pattern = re.compile(rf"<{tag}>\n(.*)\n</{tag}>", re.DOTALL)
     return [match[1] for message in stub.list_user_messages() if (match := pattern.search(message))]
+
+
+def queue_long_meeting_answers(stub, draft=LONG_DRAFT, groups=()):
+    # One answer that is valid for every request, since unknown fields are ignored.
+    stub.queue_completion(draft | {"groups": groups})
 
 
 async def test_short_meeting_takes_one_request(stub, stub_processors):
@@ -29,7 +35,7 @@ async def test_short_meeting_takes_one_request(stub, stub_processors):
 
 
 async def test_every_segment_reaches_the_model_once(stub, stub_processors):
-    stub.queue_completion(LONG_DRAFT)
+    queue_long_meeting_answers(stub)
     await generate_summary(stub_processors, build_request(*LONG_MEETING))
     lines = "\n".join(list_sections(stub, "transcript")).splitlines()
     assert sorted(lines) == sorted(f"[{index}] {text}" for index, text in enumerate(LONG_MEETING))
@@ -44,7 +50,7 @@ async def test_segment_longer_than_the_budget_reaches_the_model_whole(stub):
 
 
 async def test_every_request_fits_the_input_budget(stub, stub_processors):
-    stub.queue_completion(LONG_DRAFT)
+    queue_long_meeting_answers(stub)
     glossary = [GlossaryEntry(term=f"item {n}", translations={"en": "x" * 60}) for n in range(100)]
     request = build_request(*LONG_MEETING, "价" * 2000, glossary=glossary)
     await generate_summary(stub_processors, request)
@@ -65,11 +71,24 @@ async def test_notes_are_merged_in_meeting_order(stub, stub_processors):
         return web.json_response({"choices": [choice]})
 
     stub.queue_handler(answer_earlier_chunks_later)
-    await generate_summary(stub_processors, build_request(*LONG_MEETING))
+    await generate_summary(stub_processors, build_request(*MEDIUM_MEETING))
     [notes] = list_sections(stub, "notes")
     indexes = [json.loads(line)["segmentIndex"] for line in notes.splitlines()]
     assert len(indexes) == len(list_sections(stub, "transcript"))
     assert indexes == sorted(indexes)
+
+
+async def test_long_meeting_has_one_answer_for_each_group(stub, stub_processors):
+    queue_long_meeting_answers(stub, build_draft(), groups=[[0, 9], [3], [5]])
+    summary = await generate_summary(stub_processors, build_request(*LONG_MEETING))
+    assert len(summary.topics) == 3
+
+
+async def test_headings_of_a_very_long_meeting_fit_the_input_budget(stub, stub_processors):
+    queue_long_meeting_answers(stub, build_draft([build_topic(title="The price. " * 10)] * 5))
+    await generate_summary(stub_processors, build_request(*LONG_MEETING))
+    [headings] = list_sections(stub, "headings")
+    assert estimate_tokens(headings) < stub_processors.settings.summary_input_tokens
 
 
 async def test_chunks_are_requested_concurrently_within_the_limit(stub):
