@@ -1,16 +1,18 @@
-import type { Meeting, Segment } from '../../types/meeting';
-import type { SummaryRecord } from '../../types/summary';
-import { formatActionItem, toSingleLine } from '../../utils/text';
+import type { Meeting } from '../../types/meeting';
 import { throwIfCancelled } from '../api/errors';
 import type { Repositories } from '../storage/createRepositories';
-import { type FoldedMeeting, FoldedTextCache } from './FoldedTextCache';
-import { containsQuery, foldQuery, foldSegments, foldText, getSegmentTexts } from './matching';
+import {
+  buildMeetingText,
+  findMatchingLines,
+  type LineMatches,
+  type MeetingText,
+  type SearchMatch,
+  toLinePattern,
+} from './meetingText';
+import { MeetingTextCache } from './MeetingTextCache';
+import { compileQuery, normalizeQuery } from './queryPattern';
 
-export interface SearchMatch {
-  field: 'title' | 'original' | 'translation' | 'summary';
-  text: string;
-  segmentIndex: number | null;
-}
+export type { SearchMatch };
 
 export interface MeetingSearchResult {
   meetingId: string;
@@ -31,20 +33,19 @@ export interface SearchRequest {
 
 interface SearchContext {
   uid: string;
-  foldedQuery: string;
+  normalizedQuery: string;
+  pattern: RegExp;
+  linePattern: RegExp;
   pagesByMeeting: Map<string, number[]>;
-  /** Awaited between units of work. It yields to the event loop, and rejects once aborted. */
-  checkpoint: () => Promise<void>;
 }
-
-type Matches = Pick<MeetingSearchResult, 'matchCount' | 'matches'>;
 
 const MAX_MATCHES_PER_MEETING = 3;
 /** Half a frame: how long a search runs before it lets input and rendering run. */
 const TIME_SLICE_MS = 8;
 const PROGRESS_INTERVAL_MS = 100;
 
-function createCheckpoint(signal: AbortSignal): SearchContext['checkpoint'] {
+/** The result is awaited between meetings. It yields to the event loop, and rejects once aborted. */
+function createCheckpoint(signal: AbortSignal): () => Promise<void> {
   let sliceStartMs = Date.now();
   return async () => {
     if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
@@ -55,47 +56,25 @@ function createCheckpoint(signal: AbortSignal): SearchContext['checkpoint'] {
   };
 }
 
-/** Returns the numbers of the lines of `foldedText` that contain `foldedQuery`. */
-function findMatchingLines(foldedText: string, foldedQuery: string): number[] {
-  if (!foldedText.includes(foldedQuery)) return [];
-  const lineNumbers: number[] = [];
-  foldedText.split('\n').forEach((line, lineNumber) => {
-    if (line.includes(foldedQuery)) lineNumbers.push(lineNumber);
-  });
-  return lineNumbers;
-}
-
-function listSummaryLines(record: SummaryRecord | null): string[] {
-  return Object.values(record?.byLang ?? {})
-    .flatMap(({ topics, actionItems = [] }) => [
-      ...topics.flatMap(({ title, points }) => [title, ...points]),
-      ...actionItems.map(formatActionItem),
-    ])
-    .map(toSingleLine);
-}
-
-function toSegmentMatch(segment: Segment, foldedQuery: string): SearchMatch {
-  const text =
-    getSegmentTexts(segment).find((candidate) => containsQuery(candidate, foldedQuery)) ??
-    segment.originalText;
-  const field = text === segment.originalText ? 'original' : 'translation';
-  return { field, text, segmentIndex: segment.index };
-}
-
-/** Searches stored meetings in time slices, and caches their folded text between keystrokes. */
+/** Searches stored meetings in time slices, and caches their text between keystrokes. */
 export class MeetingSearch {
-  readonly cache = new FoldedTextCache();
+  readonly cache = new MeetingTextCache();
 
   constructor(private readonly repositories: Repositories) {}
 
   async findMeetings(request: SearchRequest): Promise<MeetingSearchResult[]> {
     const { uid, meetings, query, signal, onProgress } = request;
-    const foldedQuery = foldQuery(query);
-    if (foldedQuery === '') return [];
+    const pattern = compileQuery(query);
+    if (!pattern) return [];
 
     const checkpoint = createCheckpoint(signal);
-    const pagesByMeeting = await this.repositories.segments.listPagesByMeeting(uid);
-    const context = { uid, foldedQuery, pagesByMeeting, checkpoint };
+    const context: SearchContext = {
+      uid,
+      normalizedQuery: normalizeQuery(query),
+      pattern,
+      linePattern: toLinePattern(pattern),
+      pagesByMeeting: await this.repositories.segments.listPagesByMeeting(uid),
+    };
     const results: MeetingSearchResult[] = [];
     let reportedCount = 0;
     let reportedAtMs = Date.now();
@@ -116,7 +95,7 @@ export class MeetingSearch {
     { id: meetingId, title }: Meeting,
     context: SearchContext,
   ): Promise<MeetingSearchResult> {
-    const titleMatches: SearchMatch[] = containsQuery(title, context.foldedQuery)
+    const titleMatches: SearchMatch[] = context.pattern.test(title)
       ? [{ field: 'title', text: title, segmentIndex: null }]
       : [];
     const { matchCount, matches } = await this.matchContent(meetingId, context);
@@ -127,53 +106,26 @@ export class MeetingSearch {
     };
   }
 
-  private async matchContent(meetingId: string, context: SearchContext): Promise<Matches> {
+  private async matchContent(meetingId: string, context: SearchContext): Promise<LineMatches> {
+    const { normalizedQuery, linePattern } = context;
     const entry = this.cache.getEntry(meetingId);
-    if (entry.absentQuery !== null && context.foldedQuery.includes(entry.absentQuery)) {
+    if (entry.absentQuery !== null && normalizedQuery.includes(entry.absentQuery)) {
       return { matchCount: 0, matches: [] };
     }
-    const text = entry.text ?? (await this.loadFoldedText(meetingId, context));
-    this.cache.storeText(meetingId, entry, text);
+    const meetingText = entry.meetingText ?? (await this.loadMeetingText(meetingId, context));
+    this.cache.storeText(meetingId, entry, meetingText);
 
-    const transcript = await this.matchTranscript(meetingId, text, context);
-    const summaryMatches = findMatchingLines(text.foldedSummary, context.foldedQuery)
-      .flatMap((lineNumber) => text.summaryLines[lineNumber] ?? [])
-      .map((line): SearchMatch => ({ field: 'summary', text: line, segmentIndex: null }));
-    const matchCount = transcript.matchCount + summaryMatches.length;
-    if (matchCount === 0) entry.absentQuery = context.foldedQuery;
-    return { matchCount, matches: [...transcript.matches, ...summaryMatches] };
+    const result = findMatchingLines(meetingText, linePattern, MAX_MATCHES_PER_MEETING);
+    if (result.matchCount === 0) entry.absentQuery = normalizedQuery;
+    return result;
   }
 
-  /** Counts in the folded text, and reads only the pages of the matches that are returned. */
-  private async matchTranscript(
-    meetingId: string,
-    text: FoldedMeeting,
-    { uid, foldedQuery }: SearchContext,
-  ): Promise<Matches> {
-    const matches: SearchMatch[] = [];
-    let matchCount = 0;
-    for (const { pageNumber, foldedText } of text.pages) {
-      const lineNumbers = findMatchingLines(foldedText, foldedQuery);
-      matchCount += lineNumbers.length;
-      const returnedLineNumbers = lineNumbers.slice(0, MAX_MATCHES_PER_MEETING - matches.length);
-      if (returnedLineNumbers.length === 0) continue;
-      const page = await this.repositories.segments.loadPage(uid, meetingId, pageNumber);
-      const segments = returnedLineNumbers.flatMap((lineNumber) => page[lineNumber] ?? []);
-      matches.push(...segments.map((segment) => toSegmentMatch(segment, foldedQuery)));
-    }
-    return { matchCount, matches };
-  }
-
-  private async loadFoldedText(meetingId: string, context: SearchContext): Promise<FoldedMeeting> {
-    const { uid, pagesByMeeting, checkpoint } = context;
-    const pages: FoldedMeeting['pages'] = [];
-    for (const pageNumber of pagesByMeeting.get(meetingId) ?? []) {
-      const segments = await this.repositories.segments.loadPage(uid, meetingId, pageNumber);
-      pages.push({ pageNumber, foldedText: foldSegments(segments) });
-      await checkpoint();
-    }
-    const summaryRecord = await this.repositories.summaries.loadRecord(uid, meetingId);
-    const summaryLines = listSummaryLines(summaryRecord);
-    return { pages, summaryLines, foldedSummary: foldText(summaryLines.join('\n')) };
+  private async loadMeetingText(meetingId: string, context: SearchContext): Promise<MeetingText> {
+    const { uid, pagesByMeeting } = context;
+    const { segments, summaries } = this.repositories;
+    return buildMeetingText(
+      await segments.loadSegmentsForSearch(uid, meetingId, pagesByMeeting.get(meetingId) ?? []),
+      await summaries.loadRecord(uid, meetingId),
+    );
   }
 }

@@ -1,4 +1,5 @@
 import { createSampleMeeting } from '../../../test/createSampleMeeting';
+import { encodeRecord } from '../../services/storage/recordFormat';
 import { deleteMeeting } from '../meetings/thunks';
 import { endSearch, searchMeetings } from '../search/thunks';
 import { requestSummaryInLang } from '../summaries/thunks';
@@ -6,6 +7,7 @@ import { correctSegment, saveFinalSegment } from '../transcripts/thunks';
 import {
   advanceTime,
   createSegment,
+  findKey,
   launchSignedIn,
   launchWithMeeting,
   MEETING_ID,
@@ -44,6 +46,14 @@ describe('matches', () => {
         matches: [{ segmentIndex: 0 }, { segmentIndex: 10 }, { segmentIndex: 20 }],
       },
     ]);
+  });
+
+  test('a malformed page does not hide the other pages', async () => {
+    const store = await launchWithMeeting({ segmentCount: 110 });
+    const { services } = store;
+    services.keyValueStore.values.set(findKey(services, 'segments/0'), encodeRecord([null]));
+
+    expect(await search(store, 'hello')).toMatchObject([{ matches: [{ segmentIndex: 100 }] }]);
   });
 
   test('a line is found after an index hole and a multi-line text', async () => {
