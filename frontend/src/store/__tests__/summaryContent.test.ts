@@ -40,17 +40,28 @@ describe('an item that was ticked before regeneration', () => {
     return { id, text, segmentIndex, owner: null, dueDate: null };
   }
 
-  test.each([
-    ['the same text', [createItem('a', 'Pay', 7)], ['a']],
-    ['the only item of its segment', [createItem('a', 'Pay the deposit', 2)], ['a']],
-    ['two items on its segment', [createItem('a', 'Sign', 2), createItem('b', 'Ship', 2)], []],
-    ['another text and segment', [createItem('a', 'Ship', null)], []],
-  ])('with %s', (_description, actionItems, expected) => {
+  function findTicks(previousItems: ActionItem[], actionItems: ActionItem[]) {
     const previous = {
-      byLang: { en: { ...summary, actionItems: [createItem('old', 'Pay', 2)] } },
+      byLang: { en: { ...summary, actionItems: previousItems } },
       completedActionIds: ['old'],
     };
+    return findStillCompletedIds({ ...summary, actionItems }, previous);
+  }
 
-    expect(findStillCompletedIds({ ...summary, actionItems }, previous)).toEqual(expected);
+  const tickedItem = createItem('old', 'Pay', 2);
+
+  test.each([
+    ['the same text', [createItem('a', 'Pay', 7)], ['a']],
+    ['another text on its segment', [createItem('a', 'Cancel the order', 2)], []],
+    ['another owner', [{ ...createItem('a', 'Pay', 2), owner: 'Supplier' }], []],
+    ['two new items of that text', [createItem('a', 'Pay', 2), createItem('b', 'Pay', 7)], []],
+  ])('with %s', (_description, actionItems, expected) => {
+    expect(findTicks([tickedItem], actionItems)).toEqual(expected);
+  });
+
+  test('does not tick an open item with the same text', () => {
+    const previousItems = [tickedItem, createItem('open', 'Pay', 7)];
+
+    expect(findTicks(previousItems, [createItem('a', 'Pay', 7)])).toEqual([]);
   });
 });

@@ -1,7 +1,10 @@
+import { TEST_LOGIN } from '../../../dev/testLogin';
 import { createSampleMeeting } from '../../../test/createSampleMeeting';
+import { ApiClient } from '../../services/api/ApiClient';
 import type { Segment } from '../../types/meeting';
 import type { UserProfile } from '../../types/profile';
 import { initializeApp } from '../app/thunks';
+import { signIn, signOut } from '../auth/thunks';
 import { createAppStore } from '../createAppStore';
 import { completeMeeting } from '../meetings/completion';
 import { selectMeetingById } from '../meetings/selectors';
@@ -112,6 +115,47 @@ describe('success', () => {
   });
 });
 
+test.each([4800, 4850, 4900, 4950, 5000, 5050, 5100])(
+  'a correction after %d ms, as the summary arrives on slow storage, marks it as outdated',
+  async (delayMs) => {
+    const store = await launchEnded();
+    store.services.transport.delayRoute(ROUTE, 5000);
+    await complete(store, delayMs);
+    store.services.keyValueStore.readDelayMs = 100;
+
+    void store.dispatch(correctSegment({ meetingId, index: 0, originalText: 'Corrected' }));
+    await advanceTime(5000);
+
+    expect(selectSummaryRecord(store.getState(), meetingId)?.isOutdated).toBe(true);
+  },
+);
+
+describe('signing out during the request', () => {
+  async function signOutDuringRequest() {
+    const store = await launchEnded();
+    store.services.transport.delayRoute(ROUTE, 5000);
+    await complete(store);
+    await store.dispatch(signOut());
+    await advanceTime(10_000);
+    return store;
+  }
+
+  test('stores no summary', async () => {
+    const store = await signOutDuringRequest();
+
+    expect(findKeys(store.services, `${meetingId}/summary`)).toEqual([]);
+  });
+
+  test('starts the summary again at the next sign-in', async () => {
+    const store = await signOutDuringRequest();
+
+    await store.dispatch(signIn(TEST_LOGIN));
+    await advanceTime(10_000);
+
+    expect(getStatus(store)).toBe('summarized');
+  });
+});
+
 describe('missing translations', () => {
   const untranslated = Array.from({ length: 130 }, (_, index) =>
     createSegment(index, { translatedText: '' }),
@@ -149,6 +193,38 @@ describe('missing translations', () => {
     await store.dispatch(regenerateSummary(meetingId));
 
     expect(selectHasUntranslatedLines(store.getState(), meetingId)).toBe(false);
+  });
+
+  test('are filled in without replacing a current summary', async () => {
+    const store = await launchEnded(untranslated);
+    store.services.transport.refuseRoute('POST /translate');
+    await complete(store);
+    store.services.transport.restoreRoute('POST /translate');
+
+    await store.dispatch(regenerateSummary(meetingId));
+
+    expect([getStatus(store), getRequests(store).length]).toEqual(['summarized', 1]);
+  });
+
+  test('reject an update that could only have filled them in', async () => {
+    const store = await launchEnded(untranslated);
+    store.services.transport.refuseRoute('POST /translate', 429, 'translate_limit');
+    await complete(store);
+
+    await expect(store.dispatch(regenerateSummary(meetingId))).rejects.toMatchObject({
+      code: 'translate_limit',
+    });
+  });
+
+  test('are not requested further once a whole batch is empty', async () => {
+    const store = await launchEnded(untranslated);
+    const translateItems = jest.spyOn(ApiClient.prototype, 'translateItems').mockResolvedValue([]);
+
+    await complete(store);
+    const requestCount = translateItems.mock.calls.length;
+    translateItems.mockRestore();
+
+    expect([getStatus(store), requestCount]).toEqual(['summarized', 3]);
   });
 
   test('are not applied to a line that was corrected during the request', async () => {

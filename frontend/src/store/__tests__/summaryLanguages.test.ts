@@ -160,15 +160,16 @@ describe('regeneration after a correction', () => {
     expect(getCompletedTexts(store, 'en')).toEqual(['Send the tracking number']);
   });
 
-  test('discards a translation of the replaced summary', async () => {
+  test('a translation of the replaced summary is made again', async () => {
     const store = await launchCorrected();
     store.services.transport.delayRoute(ROUTE, 5000);
     await requestLang(store, 'vi');
 
     await store.dispatch(regenerateSummary(meetingId));
-    await advanceTime(5000);
+    await advanceTime(10_000);
 
-    expect(getView(store, 'vi').kind).toBe('notRequested');
+    const { en, vi } = selectSummaryRecord(store.getState(), meetingId)!.byLang;
+    expect(vi?.actionItems?.[0]?.id).toBe(en!.actionItems![0]!.id);
   });
 
   test('a failure rejects and shows the old summary again', async () => {

@@ -23,13 +23,18 @@ function haveSameText(left: readonly Segment[], right: readonly Segment[]): bool
   );
 }
 
-/** One attempt: fills in missing translations, requests the summary and stores it. */
+/** Resolves to the stored summary, unless there is none or a line has been corrected since. */
+function readCurrentSummary(meetingId: string): AppThunk<Promise<Summary | undefined>> {
+  return async (dispatch) => {
+    const record = await dispatch(readSummaryRecord(meetingId));
+    return record && !record.isOutdated ? getOriginalSummary(record) : undefined;
+  };
+}
+
+/** Requests a summary of the transcript and stores it. */
 function createSummary(meetingId: string, signal: AbortSignal): AppThunk<Promise<Summary>> {
   return async (dispatch, getState, { api, services }) => {
     const lang = selectReaderLang(getState());
-    // The summary is made from the originals, so it does not depend on this step.
-    await dispatch(fillAllTranslations(meetingId, [lang], signal)).catch(ignoreReportedError);
-
     const segments = await dispatch(readSegments(meetingId));
     const spokenSegments = segments.filter(hasSpeech).map(({ index, originalText }) => ({
       index,
@@ -60,6 +65,21 @@ function createSummary(meetingId: string, signal: AbortSignal): AppThunk<Promise
   };
 }
 
+/** One attempt. A current summary is kept, and with it its other languages and its ticks. */
+function runAttempt(meetingId: string, signal: AbortSignal): AppThunk<Promise<Summary>> {
+  return async (dispatch, getState) => {
+    const langs = [selectReaderLang(getState())];
+    try {
+      await dispatch(fillAllTranslations(meetingId, langs, signal));
+    } catch (error) {
+      // A new summary is made from the originals, so it does not depend on the translations.
+      if (await dispatch(readCurrentSummary(meetingId))) throw error;
+    }
+    const currentSummary = await dispatch(readCurrentSummary(meetingId));
+    return currentSummary ?? dispatch(createSummary(meetingId, signal));
+  };
+}
+
 function markSummarized({ meetingId, topics }: Summary): AppThunk<Promise<boolean>> {
   const topicTitles = topics.map(({ title }) => title);
   return updateMeeting(meetingId, { status: 'summarized', topicTitles });
@@ -68,7 +88,7 @@ function markSummarized({ meetingId, topics }: Summary): AppThunk<Promise<boolea
 function runGeneration(meetingId: string, signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch) => {
     try {
-      const attempt = (): Promise<Summary> => dispatch(createSummary(meetingId, signal));
+      const attempt = (): Promise<Summary> => dispatch(runAttempt(meetingId, signal));
       await dispatch(markSummarized(await dispatch(runAttempts(attempt, signal))));
     } catch (error) {
       const code = getErrorCode(error);
@@ -91,9 +111,8 @@ export function generateSummary(meetingId: string): AppThunk<Promise<void>> {
 
 function resumeSummary(meetingId: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const record = await dispatch(readSummaryRecord(meetingId));
     // A current summary exists if the app was killed between storing it and storing the status.
-    const summary = record && !record.isOutdated ? getOriginalSummary(record) : undefined;
+    const summary = await dispatch(readCurrentSummary(meetingId));
     if (summary) await dispatch(markSummarized(summary));
     else await dispatch(generateSummary(meetingId));
   };

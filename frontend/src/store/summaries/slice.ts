@@ -23,7 +23,8 @@ const summariesSlice = createSlice({
   initialState,
   reducers: {
     generationFailed(state, { payload }: PayloadAction<{ meetingId: string; code: AppErrorCode }>) {
-      state[payload.meetingId] = { errorCode: payload.code, translations: {} };
+      const progress = (state[payload.meetingId] ??= { translations: {} });
+      progress.errorCode = payload.code;
     },
     translationRequestChanged(
       state,

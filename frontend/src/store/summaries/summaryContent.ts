@@ -4,6 +4,7 @@ import type { SummaryContent, SummaryResponse } from '../../services/api/types';
 import type { Lang } from '../../types/language';
 import type { Segment } from '../../types/meeting';
 import type { ActionItem, Summary, SummaryRecord } from '../../types/summary';
+import { formatActionItem } from '../../utils/text';
 
 interface SummarySource {
   meetingId: string;
@@ -92,26 +93,24 @@ export function getOriginalSummary(record: SummaryRecord): Summary | undefined {
   )[0];
 }
 
-function isOnlyItemOfSegment(item: ActionItem, summary: Summary): boolean {
-  const items = summary.actionItems?.filter((other) => other.segmentIndex === item.segmentIndex);
-  return item.segmentIndex !== null && items?.length === 1;
+function findSameItems(item: ActionItem, summary: Summary): ActionItem[] {
+  const description = formatActionItem(item);
+  return summary.actionItems?.filter((other) => formatActionItem(other) === description) ?? [];
 }
 
 /**
- * Returns the ids of the items of a regenerated `summary` that were ticked in `previous`: those
- * with the same text, or that are the only item of the same segment in both.
+ * Returns the ids of the items of a regenerated `summary` that were ticked in `previous`. Text,
+ * owner and due date must identify the item in both: a wrong tick is worse than a lost one.
  */
 export function findStillCompletedIds(summary: Summary, previous: SummaryRecord | null): string[] {
-  const wasCompleted = (item: ActionItem): boolean =>
-    Object.values(previous?.byLang ?? {}).some((previousSummary) =>
-      previousSummary.actionItems?.some(
-        (previousItem) =>
-          previous?.completedActionIds?.includes(previousItem.id) &&
-          (previousItem.text === item.text ||
-            (previousItem.segmentIndex === item.segmentIndex &&
-              isOnlyItemOfSegment(previousItem, previousSummary) &&
-              isOnlyItemOfSegment(item, summary))),
-      ),
-    );
+  const previousSummary = previous?.byLang[summary.lang];
+  if (!previousSummary) return [];
+  const wasCompleted = (item: ActionItem): boolean => {
+    const [previousItem, ...duplicates] = findSameItems(item, previousSummary);
+    if (!previousItem || duplicates.length > 0 || findSameItems(item, summary).length > 1) {
+      return false;
+    }
+    return previous.completedActionIds?.includes(previousItem.id) ?? false;
+  };
   return (summary.actionItems ?? []).filter(wasCompleted).map(({ id }) => id);
 }

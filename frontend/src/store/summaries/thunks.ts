@@ -1,7 +1,6 @@
 import { AppError, getErrorCode, throwIfCancelled } from '../../services/api/errors';
 import { toApiGlossary } from '../../services/api/glossary';
 import { type Lang, LANGS } from '../../types/language';
-import type { Summary } from '../../types/summary';
 import { selectIsOnline } from '../app/selectors';
 import { ignoreReportedError } from '../ignoreReportedError';
 import { updateMeeting } from '../meetings/persistence';
@@ -22,13 +21,18 @@ function restartGeneration(meetingId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** One attempt at translating `original` and adding the result to the meeting's record. */
+/** One attempt at translating the meeting's summary and adding the result to its record. */
 function translateSummary(
-  original: Summary,
+  meetingId: string,
   lang: Lang,
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
+    const record = await dispatch(readSummaryRecord(meetingId));
+    const original = record && getOriginalSummary(record);
+    if (!original) throw new AppError('storage_failed', `Meeting ${meetingId} has no summary`);
+    if (record.byLang[lang]) return;
+
     const glossary = toApiGlossary(selectGlossary(getState()));
     const response = await api.translateSummary(
       { summaryLang: lang, summary: toSummaryContent(original), glossary },
@@ -36,14 +40,15 @@ function translateSummary(
     );
     const summary = toTranslatedSummary(response, original, lang);
     throwIfCancelled(signal);
-    await dispatch(
-      updateSummaryRecord(original.meetingId, (record) =>
-        // The original can be regenerated while the request runs.
-        record?.byLang[original.lang]?.generatedAt === original.generatedAt
-          ? { ...record, byLang: { ...record.byLang, [lang]: summary } }
+    const isStored = await dispatch(
+      updateSummaryRecord(meetingId, (current) =>
+        current?.byLang[original.lang]?.generatedAt === original.generatedAt
+          ? { ...current, byLang: { ...current.byLang, [lang]: summary } }
           : null,
       ),
     );
+    // The original was regenerated while the request ran.
+    if (!isStored) await dispatch(translateSummary(meetingId, lang, signal));
   };
 }
 
@@ -55,14 +60,9 @@ function runTranslation(
   return async (dispatch) => {
     dispatch(translationRequestChanged({ meetingId, lang, request: { kind: 'pending' } }));
     try {
+      const attempt = (): Promise<void> => dispatch(translateSummary(meetingId, lang, signal));
       const record = await dispatch(readSummaryRecord(meetingId));
-      const original = record && getOriginalSummary(record);
-      if (!original) throw new AppError('storage_failed', `Meeting ${meetingId} has no summary`);
-      if (!record.byLang[lang]) {
-        await dispatch(
-          runAttempts(() => dispatch(translateSummary(original, lang, signal)), signal),
-        );
-      }
+      if (!record?.byLang[lang]) await dispatch(runAttempts(attempt, signal));
       dispatch(translationRequestChanged({ meetingId, lang, request: undefined }));
     } catch (error) {
       if (signal.aborted) return;
@@ -103,8 +103,8 @@ export function retrySummary(meetingId: string): AppThunk<Promise<void>> {
 }
 
 /**
- * Fills in missing translations and replaces the summary, in every language. If it rejects, the
- * old summary is shown again.
+ * Fills in missing translations, and replaces an outdated summary in every language. If it
+ * rejects, the old summary is shown again.
  */
 export function regenerateSummary(meetingId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
@@ -120,12 +120,16 @@ export function toggleActionItem(input: {
   actionId: string;
 }): AppThunk<Promise<void>> {
   const { meetingId, actionId } = input;
-  return updateSummaryRecord(meetingId, (record) => {
-    if (!record) return null;
-    const ids = record.completedActionIds ?? [];
-    const completedActionIds = ids.includes(actionId)
-      ? ids.filter((id) => id !== actionId)
-      : [...ids, actionId];
-    return { ...record, completedActionIds };
-  });
+  return async (dispatch) => {
+    await dispatch(
+      updateSummaryRecord(meetingId, (record) => {
+        if (!record) return null;
+        const ids = record.completedActionIds ?? [];
+        const completedActionIds = ids.includes(actionId)
+          ? ids.filter((id) => id !== actionId)
+          : [...ids, actionId];
+        return { ...record, completedActionIds };
+      }),
+    );
+  };
 }

@@ -39,14 +39,15 @@ export function updateSegments(
   };
 }
 
-/** `updateRecord` returns null to leave the record as it is. */
+/** `updateRecord` returns null to leave the record as it is. Resolves to whether it changed. */
 export function updateSummaryRecord(
   meetingId: string,
   updateRecord: (record: SummaryRecord | null) => SummaryRecord | null,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { repositories }) => {
     const uid = requireUid(getState());
     const summaryRecord = await repositories.summaries.updateRecord(uid, meetingId, updateRecord);
     if (summaryRecord) dispatch(summaryRecordSaved({ meetingId, summaryRecord }));
+    return summaryRecord !== null;
   };
 }

@@ -75,6 +75,12 @@ export function toggleBookmark({ meetingId, index }: SegmentReference): AppThunk
   };
 }
 
+function markSummaryOutdated(meetingId: string): AppThunk<Promise<boolean>> {
+  return updateSummaryRecord(meetingId, (record) =>
+    record && !record.isOutdated ? { ...record, isOutdated: true } : null,
+  );
+}
+
 /** Replaces a line's text and removes its translations, which the next summary fills in. */
 export function correctSegment(
   correction: SegmentReference & { originalText: string },
@@ -87,9 +93,7 @@ export function correctSegment(
     if (!previous || previous.originalText === originalText) return;
 
     // In this order, a kill between the writes cannot leave an outdated summary unmarked.
-    await dispatch(
-      updateSummaryRecord(meetingId, (record) => record && { ...record, isOutdated: true }),
-    );
+    await dispatch(markSummaryOutdated(meetingId));
     await dispatch(
       updateSegments(meetingId, [index], ({ extraTranslations: _outdated, ...segment }) => ({
         ...segment,
@@ -97,6 +101,8 @@ export function correctSegment(
         translatedText: '',
       })),
     );
+    // A summary of the old text can be stored between those writes.
+    await dispatch(markSummaryOutdated(meetingId));
 
     // The correction can be the first text of a meeting that had nothing to summarise.
     const meeting = selectMeetingById(getState(), meetingId);

@@ -1,5 +1,6 @@
 /** Fills in the translations that segments lack, through POST /translate. */
 import { MAX_SEGMENT_TEXT_LENGTH, MAX_TRANSLATION_ITEMS } from '../../config/limits';
+import { AppError } from '../../services/api/errors';
 import { toApiGlossary } from '../../services/api/glossary';
 import type { TranslationItem } from '../../services/api/types';
 import type { Lang } from '../../types/language';
@@ -88,7 +89,7 @@ export function translateBatch(
   };
 }
 
-/** Translates everything that the meeting lacks. Stops, and rejects, if a request fails. */
+/** Translates everything that the meeting lacks. Stops, and rejects, if a whole batch fails. */
 export function fillAllTranslations(
   meetingId: string,
   extraLangs: readonly Lang[],
@@ -98,7 +99,12 @@ export function fillAllTranslations(
     const queue = findMissingTranslations(await dispatch(readSegments(meetingId)), extraLangs);
     const drainQueue = async (): Promise<void> => {
       while (queue.length > 0) {
-        await dispatch(translateBatch(meetingId, queue.splice(0, MAX_TRANSLATION_ITEMS), signal));
+        const batch = queue.splice(0, MAX_TRANSLATION_ITEMS);
+        const failed = await dispatch(translateBatch(meetingId, batch, signal));
+        // During a processor outage each request succeeds with empty texts, after up to 13 s.
+        if (failed.length === batch.length) {
+          throw new AppError('processor_unavailable', 'No item of the batch was translated');
+        }
       }
     };
     try {
