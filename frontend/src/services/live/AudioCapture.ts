@@ -28,18 +28,13 @@ export class AudioCapture {
   async start(): Promise<void> {
     if (this.isStopped) return;
     this.armWatchdog();
-    try {
-      await this.microphone.startCapture((audio) => this.handleAudio(audio));
-    } catch {
-      await this.recoverFromStall();
-    }
+    await this.openMicrophone();
   }
 
+  /** Leaves the watchdog running, so that a loop of restarts without audio is still a stall. */
   async restart(): Promise<void> {
-    if (this.isStopped) return;
-    this.armWatchdog();
     await this.releaseMicrophone();
-    await this.start();
+    if (!this.isStopped) await this.openMicrophone();
   }
 
   /** Passes the incomplete chunk to the listener before it returns. */
@@ -73,7 +68,16 @@ export class AudioCapture {
       return;
     }
     this.restartCount += 1;
+    this.armWatchdog();
     await this.restart();
+  }
+
+  private async openMicrophone(): Promise<void> {
+    try {
+      await this.microphone.startCapture((audio) => this.handleAudio(audio));
+    } catch {
+      await this.recoverFromStall();
+    }
   }
 
   private async releaseMicrophone(): Promise<void> {

@@ -42,6 +42,16 @@ it('reports a failure when two restarts bring no audio', async () => {
   expect(listener.onFailure).toHaveBeenCalledTimes(1);
 });
 
+it('reports a failure when route changes restart it in a loop without audio', async () => {
+  const { listener, capture } = createCapture();
+  await capture.start();
+  for (let second = 0; second < 9; second += 1) {
+    await capture.restart();
+    await jest.advanceTimersByTimeAsync(1_000);
+  }
+  expect(listener.onFailure).toHaveBeenCalledTimes(1);
+});
+
 it('survives any number of stalls that a restart fixes', async () => {
   const { microphone, listener, capture } = createCapture();
   await capture.start();
