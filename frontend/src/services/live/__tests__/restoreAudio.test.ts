@@ -62,3 +62,19 @@ it.each([
   const restored = restoreAudio(stored, { ...NEW_MEETING, ...meetingFields }, lastFinal);
   expect(restored.pendingAudio.nextSeq).toBe(50);
 });
+
+it('opens audio stored in format 1', async () => {
+  const store = new FakeKeyValueStore();
+  const pcm = `${'A'.repeat(4_267)}=`;
+  store.values.set('audio/ackedSeq', '{"format":1,"data":6}');
+  store.values.set(
+    'audio/7-7',
+    `{"format":1,"data":[{"seq":7,"pcm":"${pcm}","sourceLang":"zh","targetLang":"vi","followsPause":true}]}`,
+  );
+  const stored = await new PendingAudioRepository(store).loadAudio();
+  expect(restoreAudio(stored, NEW_MEETING, null).pendingAudio).toEqual({
+    chunks: [{ seq: 7, pcm, sourceLang: 'zh', targetLang: 'vi', followsPause: true }],
+    ackedSeq: 6,
+    nextSeq: 8,
+  });
+});
