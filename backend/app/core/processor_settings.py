@@ -31,7 +31,7 @@ class ProcessorSettings(BaseSettings):
     translation_timeout_seconds: PositiveFloat = 10
 
     summary_model: ModelName
-    # With its output, a request of the default size fits a context of 4,096 tokens.
+    # With its answer but no reasoning, a default request fits a context of 4,096 tokens.
     summary_input_tokens: int = Field(default=3000, ge=2000)
     summary_concurrency: PositiveInt = 16
     # The app waits 120 s for a summary.

@@ -33,6 +33,11 @@ async def translate_summary(
     results = await run_concurrently(_translate_batch(model, batch) for batch in batches)
     translations = dict(zip(texts, (text for result in results for text in result), strict=True))
 
+    # Owners are names, which suit any language, and the last batch can hold nothing else.
+    owners = {item.owner for item in request.summary.action_items}
+    for batch in batches:
+        model.check_language(translations[text] for text in batch if text not in owners)
+
     def get_translation(text: str) -> str:
         return translations.get(text, text)
 
@@ -67,5 +72,4 @@ async def _translate_batch(model: SummaryModel, texts: list[str]) -> list[str]:
     translations = [getattr(answer, key) for key in texts_by_key]
     if not all(translations):
         raise InvalidOutputError("a translation in the summary is empty")
-    model.check_language(translations)
     return translations

@@ -47,3 +47,19 @@ async def test_long_summary_keeps_its_order_across_requests():
     ):
         summary = await translate_summary(processors, request)
     assert summary.topics[0].points == [f"这是 {point}" for point in points]
+
+
+async def test_batch_of_owner_names_is_not_wrong_language():
+    points = [f"第 {index} 项" for index in range(48)]
+    summary = build_draft([build_topic(points=points)], [build_action_item(owner="Anh Tuấn")])
+    request = SummaryTranslationRequest(summary_lang="en", summary=summary)
+
+    def translate(text, lang):
+        return text if text == "Anh Tuấn" else "This is English."
+
+    async with (
+        run_fake_processors(translate=translate) as url,
+        open_processors(build_processor_settings(url)) as processors,
+    ):
+        response = await translate_summary(processors, request)
+    assert response.action_items[0].owner == "Anh Tuấn"
