@@ -37,7 +37,7 @@ export const settings = {
     manageSubscription: 'Manage subscription',
     confirm: 'Delete account',
     inProgress: 'Deleting…',
-    failed: 'Couldn’t confirm the deletion. Nothing on this phone was deleted.',
+    failed: 'Couldn’t delete your account. Nothing on this phone was deleted.',
     unconfirmed:
       'Couldn’t confirm the deletion, so your meetings are still on this phone. Try again.',
     done: 'Your account and data were deleted',

@@ -40,7 +40,7 @@ export const settings: Translation<typeof en> = {
     manageSubscription: 'Quản lý gói đăng ký',
     confirm: 'Xóa tài khoản',
     inProgress: 'Đang xóa…',
-    failed: 'Chưa xác nhận được việc xóa. Chưa có gì trên điện thoại này bị xóa.',
+    failed: 'Không xóa được tài khoản. Chưa có gì trên điện thoại này bị xóa.',
     unconfirmed:
       'Chưa xác nhận được việc xóa, nên các cuộc họp vẫn còn trên điện thoại này. Hãy thử lại.',
     done: 'Đã xóa tài khoản và dữ liệu',

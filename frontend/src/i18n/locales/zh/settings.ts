@@ -38,7 +38,7 @@ export const settings: Translation<typeof en> = {
     manageSubscription: '管理订阅',
     confirm: '删除账号',
     inProgress: '正在删除…',
-    failed: '未能确认账号已删除，这部手机上的内容没有被删除。',
+    failed: '未能删除账号，这部手机上的内容没有被删除。',
     unconfirmed: '无法确认账号是否已删除，你的会议仍在这部手机上。请重试。',
     done: '账号和数据已删除',
   },
