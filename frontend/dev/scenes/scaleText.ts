@@ -37,7 +37,7 @@ export function scaleText(fontScale: number): void {
   const styleElement = document.head.appendChild(document.createElement('style'));
   const updateRules = (): void => {
     styleElement.textContent = '';
-    styleElement.textContent = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)]
+    styleElement.textContent = Array.from(document.querySelectorAll<HTMLElement>(TEXT_SELECTOR))
       .map((element, index) => createRule(element, index, fontScale))
       .join('\n');
   };
