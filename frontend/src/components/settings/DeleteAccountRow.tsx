@@ -20,8 +20,13 @@ export function DeleteAccountRow(): ReactNode {
   const showToast = useToast();
   const openUrl = useOpenUrl();
   const hasPlan = usePlanState() === 'active';
-  const { run, isRunning, errorMessage, clearError } = useCommand();
+  const { run, isRunning, errorCode, errorMessage, clearError } = useCommand();
   const [isConfirming, setIsConfirming] = useState(false);
+  // After a timeout, the server may have deleted the account.
+  const failureMessage =
+    errorCode === 'timeout'
+      ? t('settings.deletion.unconfirmed')
+      : errorMessage && `${errorMessage}\n${t('settings.deletion.failed')}`;
 
   const confirmDeletion = (): Promise<void> =>
     run(async () => {
@@ -48,7 +53,7 @@ export function DeleteAccountRow(): ReactNode {
         confirmLabel={t(isRunning ? 'settings.deletion.inProgress' : 'settings.deletion.confirm')}
         isDestructive
         isBusy={isRunning}
-        error={errorMessage && `${errorMessage}\n${t('settings.deletion.failed')}`}
+        error={failureMessage}
         onConfirm={confirmDeletion}
         onCancel={() => setIsConfirming(false)}
       >

@@ -5,6 +5,7 @@ import { createFakeServices } from '../../../../test/createFakeServices';
 import type { FakeBillingService } from '../../../../test/FakeBillingService';
 import { openTab, pressButton, selectRadio } from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
+import { REQUEST_TIMEOUT_MS } from '../../../config/limits';
 import type { UserProfile } from '../../../types/profile';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 10, 9, 41) }));
@@ -99,6 +100,15 @@ describe('the account', () => {
     await pressButton('Delete account and data');
     await pressButton('Delete account');
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
+
+  it('says that the deletion is unconfirmed after a timeout', async () => {
+    const { transport } = await openSettings();
+    transport.delayRoute('DELETE /account', 2 * REQUEST_TIMEOUT_MS);
+    await pressButton('Delete account and data');
+    await pressButton('Delete account');
+    await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS));
+    expect(await screen.findByText(/Couldn’t confirm the deletion/)).toBeOnTheScreen();
   });
 
   it('says that nothing was deleted when the server is unreachable', async () => {
