@@ -2,13 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../../../dev/testLogin';
 import { createFakeServices } from '../../../../test/createFakeServices';
+import { mockBackButton, pressButton } from '../../../../test/interactions';
 import { selectUnfinishedMeeting } from '../../../store/meetings/selectors';
-import {
-  mockBackButton,
-  openMeeting,
-  openRecordingMeeting,
-  pressButton,
-} from './meetingScreenUtils';
+import { openMeeting, openRecordingMeeting } from './meetingScreenUtils';
 
 afterEach(() => jest.restoreAllMocks());
 

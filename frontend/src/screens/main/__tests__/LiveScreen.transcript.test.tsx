@@ -1,15 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { SCRIPT_LINES } from '../../../../dev/fakeServer/script';
+import { mockBackButton, pressButton } from '../../../../test/interactions';
 import { lightColors } from '../../../styles/colors';
 import { BRAND_FONTS } from '../../../styles/typography';
-import {
-  mockBackButton,
-  openLineActions,
-  openRecordingMeeting,
-  pressButton,
-  TITLE,
-} from './meetingScreenUtils';
+import { openLineActions, openRecordingMeeting, TITLE } from './meetingScreenUtils';
 
 const QUESTION = SCRIPT_LINES[1]!.text;
 const ANSWER = SCRIPT_LINES[2]!.text;

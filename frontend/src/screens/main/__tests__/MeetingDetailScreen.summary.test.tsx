@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SCRIPT_LINES } from '../../../../dev/fakeServer/script';
 import { createFakeServices } from '../../../../test/createFakeServices';
+import { pressButton } from '../../../../test/interactions';
 import { lightColors } from '../../../styles/colors';
-import { openMeeting, openRecordingMeeting, pressButton } from './meetingScreenUtils';
+import { openMeeting, openRecordingMeeting } from './meetingScreenUtils';
 
 const INCOMPLETE_NOTE = /Part of this meeting wasn’t captured/;
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { mockBackButton, pressButton } from '../../../../test/interactions';
 import { selectMeetings } from '../../../store/meetings/selectors';
-import { mockBackButton, openMeeting, pressButton, TITLE } from './meetingScreenUtils';
+import { openMeeting, TITLE } from './meetingScreenUtils';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -2,9 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SCRIPT_LINES } from '../../../../dev/fakeServer/script';
 import { createSampleMeeting } from '../../../../test/createSampleMeeting';
+import { pressButton } from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
 import { lightColors } from '../../../styles/colors';
-import { openLineActions, openMeeting, pressButton, selectTab } from './meetingScreenUtils';
+import { openLineActions, openMeeting, selectTab } from './meetingScreenUtils';
 
 const FOCUSED_STYLE = { backgroundColor: lightColors.chip };
 const CORRECTION = 'Can you hold the price at 6,000 units?';
@@ -87,7 +88,7 @@ describe('bookmarks', () => {
 
 it('fills in a missing translation when the offered update is accepted', async () => {
   await openMeeting({ script: [{ ...SCRIPT_LINES[0]!, failure: 'translation' }], segmentCount: 1 });
-  await pressButton('Update summary');
+  await pressButton('Translate them');
   await selectTab('Transcript');
   expect(await screen.findByText('Chào cả nhóm.')).toBeOnTheScreen();
 });

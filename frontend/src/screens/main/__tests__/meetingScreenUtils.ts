@@ -1,19 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../test/createFakeServices';
 import {
   createSampleMeeting,
   type SampleMeetingOptions,
 } from '../../../../test/createSampleMeeting';
+import { pressButton } from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
 import type { UserProfile } from '../../../types/profile';
 
 export const TITLE = 'Packaging supplier call';
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function selectTab(name: string) {
   await fireEvent.press(await screen.findByRole('tab', { name }));
@@ -21,16 +17,6 @@ export async function selectTab(name: string) {
 
 export async function openLineActions(text: string) {
   await fireEvent(await screen.findByText(text), 'longPress');
-}
-
-/** Returns a function that presses Android's back button. Call it before rendering. */
-export function mockBackButton() {
-  const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-    handlers.add(handler);
-    return { remove: () => void handlers.delete(handler) };
-  });
-  return () => act(() => [...handlers].reverse().some((handler) => handler({} as never)));
 }
 
 export async function openMeeting(
