@@ -28,7 +28,7 @@ function selectUpdateReason(
   return selectHasUntranslatedLines(state, meetingId) ? 'untranslated' : null;
 }
 
-/** Offers a new summary when there is a reason for one. Making it also fills in translations. */
+/** Offers a new summary after a correction, or else to fill in missing translations. */
 export function UpdateSummaryBanner({
   meetingId,
   onUpdateStarted,
@@ -53,7 +53,10 @@ export function UpdateSummaryBanner({
       tone="info"
       icon="sparkles-outline"
       message={t(`detail.summary.${reason}`)}
-      action={{ label: t('detail.summary.update'), onPress: updateSummary }}
+      action={{
+        label: t(reason === 'outdated' ? 'detail.summary.update' : 'detail.summary.translateLines'),
+        onPress: updateSummary,
+      }}
     />
   );
 }

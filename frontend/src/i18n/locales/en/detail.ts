@@ -62,6 +62,7 @@ export const detail = {
     outdated: 'The transcript has been corrected.',
     untranslated: 'Some lines aren’t translated yet.',
     update: 'Update summary',
+    translateLines: 'Translate them',
     generatingTitle: 'Generating summary…',
     generatingMessage: 'You can read the transcript meanwhile.',
     uploadingTitle: 'Finishing the transcript…',

@@ -65,6 +65,7 @@ export const detail: Translation<typeof en> = {
     outdated: 'Bản ghi đã được sửa.',
     untranslated: 'Một số câu chưa được dịch.',
     update: 'Cập nhật tóm tắt',
+    translateLines: 'Dịch ngay',
     generatingTitle: 'Đang tạo bản tóm tắt…',
     generatingMessage: 'Trong lúc chờ, bạn có thể đọc bản ghi.',
     uploadingTitle: 'Đang hoàn tất bản ghi…',

@@ -65,6 +65,7 @@ export const detail: Translation<typeof en> = {
     outdated: '记录已更正。',
     untranslated: '有些句子尚未翻译。',
     update: '更新摘要',
+    translateLines: '立即翻译',
     generatingTitle: '正在生成摘要…',
     generatingMessage: '你可以先查看记录。',
     uploadingTitle: '正在完成记录…',
