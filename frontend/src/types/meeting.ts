@@ -41,3 +41,6 @@ export interface Segment {
   extraTranslations?: Partial<Record<Lang, string>>;
   isBookmarked?: boolean;
 }
+
+/** How far a transcript reaches. */
+export type SegmentPosition = Pick<Segment, 'index' | 'endMs'>;

@@ -1,4 +1,4 @@
-import type { Segment } from '../../types/meeting';
+import type { Segment, SegmentPosition } from '../../types/meeting';
 import { AppError } from '../api/errors';
 import { getAccountPrefix, getMeetingPrefix, getSegmentPageKey, groupPagesByMeeting } from './keys';
 import type { RecordStore } from './RecordStore';
@@ -43,13 +43,24 @@ export class SegmentRepository {
     return segments;
   }
 
-  async loadLastSegment(uid: string, meetingId: string): Promise<Segment | null> {
-    for (const pageNumber of (await this.listPages(uid, meetingId)).reverse()) {
+  /**
+   * Resolves to the position after which a meeting continues, or to null if it has no segment. All
+   * indexes of an unreadable page count as taken, because `addSegment` ignores a repeated one.
+   */
+  async loadLastPosition(uid: string, meetingId: string): Promise<SegmentPosition | null> {
+    const pageNumbers = (await this.listPages(uid, meetingId)).reverse();
+    const lastPageNumber = pageNumbers[0];
+    if (lastPageNumber === undefined) return null;
+
+    const lastPageEndIndex = (lastPageNumber + 1) * SEGMENTS_PER_PAGE - 1;
+    for (const pageNumber of pageNumbers) {
       const key = getSegmentPageKey(uid, meetingId, pageNumber);
       const segment = (await this.records.read(key, segmentPageSchema))?.at(-1);
-      if (segment) return segment;
+      if (!segment) continue;
+      const index = pageNumber === lastPageNumber ? segment.index : lastPageEndIndex;
+      return { index, endMs: segment.endMs };
     }
-    return null;
+    return { index: lastPageEndIndex, endMs: 0 };
   }
 
   /**

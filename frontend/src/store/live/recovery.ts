@@ -3,7 +3,7 @@ import { storageProblemOccurred } from '../app/slice';
 import { ignoreReportedError } from '../ignoreReportedError';
 import { updateMeeting } from '../meetings/persistence';
 import { isUnfinished, selectMeetingById, selectMeetings } from '../meetings/selectors';
-import { loadLastSegment } from '../transcripts/thunks';
+import { loadLastPosition } from '../transcripts/thunks';
 import type { AppThunk } from '../types';
 import { endStream, openAudioRepository, openStream } from './streams';
 import { openRecording } from './thunks';
@@ -23,7 +23,7 @@ export function recoverLiveMeetings(): AppThunk<Promise<void>> {
 function recoverMeeting(meetingId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { liveSessions }) => {
     const stored = await dispatch(openAudioRepository(meetingId)).loadAudio();
-    const lastFinal = await dispatch(loadLastSegment(meetingId));
+    const lastFinal = await dispatch(loadLastPosition(meetingId));
     const meeting = selectMeetingById(getState(), meetingId);
     if (!meeting || liveSessions.streams.has(meetingId)) return;
     if (stored.hasUnreadableRows) dispatch(storageProblemOccurred('recordUnreadable'));

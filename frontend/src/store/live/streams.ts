@@ -1,10 +1,10 @@
-import { MeetingStream, type StreamOptions } from '../../services/live/MeetingStream';
+import { MeetingStream } from '../../services/live/MeetingStream';
 import type { SeqRange } from '../../services/live/audioChunk';
 import { type PendingAudio, PendingAudioQueue } from '../../services/live/PendingAudioQueue';
 import { PendingAudioRepository } from '../../services/live/PendingAudioRepository';
 import { PendingAudioWriter } from '../../services/live/PendingAudioWriter';
 import { INITIAL_STREAM_STATUS } from '../../services/live/StreamStatusTracker';
-import type { Meeting } from '../../types/meeting';
+import type { Meeting, SegmentPosition } from '../../types/meeting';
 import { requireUid } from '../auth/selectors';
 import { ignoreReportedError } from '../ignoreReportedError';
 import { completeMeeting } from '../meetings/completion';
@@ -19,7 +19,7 @@ import { closeStream } from './teardown';
 export interface StreamPosition {
   pendingAudio: PendingAudio;
   savedRows: SeqRange[];
-  lastFinal: StreamOptions['lastFinal'];
+  lastFinal: SegmentPosition | null;
 }
 
 export const START_OF_MEETING: StreamPosition = {

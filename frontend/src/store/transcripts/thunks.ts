@@ -1,4 +1,4 @@
-import type { Segment } from '../../types/meeting';
+import type { Segment, SegmentPosition } from '../../types/meeting';
 import { segmentTextSchema } from '../../utils/validation';
 import { requireUid } from '../auth/selectors';
 import { ignoreReportedError } from '../ignoreReportedError';
@@ -59,9 +59,9 @@ export function saveFinalSegment(segment: Segment): AppThunk<Promise<void>> {
   };
 }
 
-export function loadLastSegment(meetingId: string): AppThunk<Promise<Segment | null>> {
+export function loadLastPosition(meetingId: string): AppThunk<Promise<SegmentPosition | null>> {
   return async (_dispatch, getState, { repositories }) =>
-    repositories.segments.loadLastSegment(requireUid(getState()), meetingId);
+    repositories.segments.loadLastPosition(requireUid(getState()), meetingId);
 }
 
 export function toggleBookmark({ meetingId, index }: SegmentReference): AppThunk<Promise<void>> {

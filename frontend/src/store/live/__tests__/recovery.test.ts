@@ -30,6 +30,44 @@ it('transcribes the stored audio without Resume', async () => {
   expect(await phone.loadSegments()).toHaveLength(8);
 });
 
+it.each([
+  [2, 2_000],
+  [3.9, 2_000],
+  [4, 4_000],
+])('keeps all but under 2 s of a sentence that a kill cuts at %f s', async (seconds, endMs) => {
+  const phone = await createPhoneWithBacklog(0);
+  phone.services.microphone.emitSpeech(seconds);
+  await phone.killAndLaunch();
+  expect(await phone.loadSegments()).toMatchObject([{ startMs: 0, endMs }]);
+});
+
+it('transcribes stored audio again if its final was shown but never saved', async () => {
+  const phone = await createPhoneWithBacklog(4);
+  phone.services.keyValueStore.isFull = true;
+  await phone.setOnline(true);
+  await phone.killAndLaunch();
+  expect(await phone.loadSegments()).toHaveLength(4);
+});
+
+it('saves new sentences after a launch that could not read the last page', async () => {
+  const phone = await TestPhone.createRecording();
+  await phone.speakSentences(1);
+  await phone.store.dispatch(signOut());
+  const { keyValueStore } = phone.services;
+  const multiGet = keyValueStore.multiGet.bind(keyValueStore);
+  const failingRead = jest.spyOn(keyValueStore, 'multiGet').mockImplementation(async (keys) => {
+    if (keys.some((key) => key.includes('/segments/'))) throw new Error('disk I/O error');
+    return multiGet(keys);
+  });
+  await phone.store.dispatch(signIn(TEST_LOGIN));
+  await jest.advanceTimersByTimeAsync(0);
+  failingRead.mockRestore();
+
+  await phone.store.dispatch(resumeMeeting());
+  await phone.speakSentences(1);
+  expect(await phone.loadSegments()).toHaveLength(2);
+});
+
 it('continues the index and the time after the last final', async () => {
   const phone = await TestPhone.createRecording();
   await phone.speakSentences(1);
