@@ -22,6 +22,12 @@ export function appendChunks(
   for (let index = 0; index < count; index += 1) queue.appendChunk({ ...SILENT_CHUNK, ...fields });
 }
 
+/** Applies an ack that no unsaved final precedes. */
+export function applyAck(queue: PendingAudioQueue, seq: number): void {
+  queue.markTranscribed(seq);
+  queue.acknowledgeChunks(seq);
+}
+
 export function createQueue(chunkCount = 0): PendingAudioQueue {
   const queue = new PendingAudioQueue({ chunks: [], ackedSeq: -1, nextSeq: 0 });
   appendChunks(queue, chunkCount);

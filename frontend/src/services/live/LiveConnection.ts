@@ -17,8 +17,6 @@ export interface ConnectionDependencies {
 }
 
 export interface ConnectionListener {
-  /** The next socket is opened only after this resolves. */
-  waitUntilReady(): Promise<void>;
   onOpen(sendMessage: (message: ClientMessage) => void): void;
   onMessage(message: ServerMessage): void;
   /** A socket was lost, or an attempt to open one failed. */
@@ -39,6 +37,7 @@ export class LiveConnection {
   private attempt: Attempt | null = null;
   private isTokenRejected = false;
   private isOnline = true;
+  private isStopped = false;
   private unsubscribeFromNetwork: Unsubscribe | null = null;
 
   constructor(
@@ -59,8 +58,8 @@ export class LiveConnection {
   }
 
   stop(): void {
+    this.isStopped = true;
     this.unsubscribeFromNetwork?.();
-    this.unsubscribeFromNetwork = null;
     this.abandonAttempt();
   }
 
@@ -69,8 +68,6 @@ export class LiveConnection {
     const attempt: Attempt = { socket: null, hasResponded: false };
     this.attempt = attempt;
     try {
-      await this.listener.waitUntilReady();
-      if (this.attempt !== attempt) return;
       const accessToken = await this.fetchAccessToken();
       if (this.attempt === attempt) this.openSocket(attempt, accessToken);
     } catch {
@@ -133,7 +130,8 @@ export class LiveConnection {
     this.isOnline = isOnline;
     if (isOnline && this.isResponding) return;
     if (this.attempt) this.disconnect();
-    if (isOnline) {
+    // The listener can stop the connection when it is told of the close.
+    if (isOnline && !this.isStopped) {
       this.backoff.reset();
       void this.connect();
     }

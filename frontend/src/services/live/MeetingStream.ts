@@ -1,6 +1,6 @@
 import { CHUNKS_PER_SECOND } from '../../config/live';
 import type { LanguagePair } from '../../types/language';
-import type { AudioGap, Segment } from '../../types/meeting';
+import type { AudioGap, SegmentPosition } from '../../types/meeting';
 import type { ClientMessage, SegmentMessage, ServerMessage } from '../api/types';
 import { type AudioChunk, encodePcm, getSeqEndingAt, toAudioGap } from './audioChunk';
 import { ChunkSender, type RecordingPhase, type StartMessage } from './ChunkSender';
@@ -12,11 +12,12 @@ import { type StreamStatus, StreamStatusTracker } from './StreamStatusTracker';
 
 export interface StreamListener {
   getGlossary(): StartMessage['glossary'];
-  /** Called again while it rejects. No later message is applied until it resolves. */
+  /** Called again while it rejects. Later finals, and their audio, wait until it resolves. */
   saveFinal(message: SegmentMessage): Promise<void>;
-  onPartial(message: SegmentMessage): void;
+  /** Receives each partial, and each final ahead of its save. */
+  onCaption(message: SegmentMessage): void;
   onPartialDiscarded(index: number): void;
-  onPartialsCleared(): void;
+  onPartialsCleared(lastFinalIndex: number): void;
   onStatusChange(status: StreamStatus): void;
   onAudioDropped(gaps: AudioGap[]): void;
   /** The meeting has ended, and all of its audio is transcribed and saved. */
@@ -27,7 +28,7 @@ export interface StreamOptions extends ConnectionDependencies {
   queue: PendingAudioQueue;
   writer: PendingAudioWriter;
   pair: LanguagePair;
-  lastFinal: Pick<Segment, 'index' | 'endMs'> | null;
+  lastFinal: SegmentPosition | null;
 }
 
 /** Gets one meeting's audio transcribed exactly once, over however many connections it takes. */
@@ -36,13 +37,14 @@ export class MeetingStream {
   private readonly writer: PendingAudioWriter;
   private readonly connection: LiveConnection;
   private readonly statusTracker: StreamStatusTracker;
-  /** Applies server messages, and the loss of their socket, in the order of arrival. */
-  private readonly inbox = new SerialExecutor();
+  /** Saves finals and applies acks in their order of arrival. Captions do not wait for it. */
+  private readonly saveQueue = new SerialExecutor();
   /** Null while no socket is open. */
   private sender: ChunkSender | null = null;
   private phase: RecordingPhase = 'paused';
   private pair: LanguagePair;
-  private lastFinal: Pick<Segment, 'index' | 'endMs'>;
+  /** The last one received, which may still be in `saveQueue`. */
+  private lastFinal: SegmentPosition;
 
   constructor(
     options: StreamOptions,
@@ -54,9 +56,8 @@ export class MeetingStream {
     this.lastFinal = options.lastFinal ?? { index: -1, endMs: 0 };
     this.statusTracker = new StreamStatusTracker(this.queue, listener.onStatusChange);
     this.connection = new LiveConnection(options, {
-      waitUntilReady: () => this.inbox.waitUntilIdle(),
       onOpen: (sendMessage) => this.handleOpen(sendMessage),
-      onMessage: (message) => this.inbox.enqueueTask(() => this.applyMessage(message)),
+      onMessage: (message) => this.handleMessage(message),
       onClose: (code, reason) => this.handleClose(code, reason),
     });
   }
@@ -104,20 +105,20 @@ export class MeetingStream {
     this.phase = 'ended';
     this.sender?.sendPending(this.phase);
     void this.writer.flush();
-    this.inbox.enqueueTask(() => this.completeIfDrained());
+    this.completeIfTranscribed();
   }
 
   /** Disconnects for good. Resolves once the remaining audio is stored and no write is running. */
   async stop(): Promise<void> {
     this.sender = null;
     this.connection.stop();
-    await this.inbox.stop();
+    await this.saveQueue.stop();
     await this.writer.flush();
     await this.writer.stop();
   }
 
   private handleOpen(sendMessage: (message: ClientMessage) => void): void {
-    const { sourceLang, targetLang } = this.queue.firstChunk ?? this.pair;
+    const { sourceLang, targetLang } = this.queue.firstUntranscribedChunk ?? this.pair;
     this.sender = new ChunkSender(this.queue, sendMessage, {
       type: 'start',
       sourceLang,
@@ -131,39 +132,53 @@ export class MeetingStream {
   private handleClose(code: number, reason: string): void {
     this.sender = null;
     this.statusTracker.recordClose(code, reason);
-    this.inbox.enqueueTask(() => {
-      // The socket may have dropped between a final and its ack.
-      this.queue.acknowledgeChunks(getSeqEndingAt(this.lastFinal.endMs));
-      this.queue.resetInFlight();
-      this.listener.onPartialsCleared();
-      this.handleQueueChange();
-      this.completeIfDrained();
-    });
+    // The socket may have dropped between a final and its ack.
+    this.releaseAudio(getSeqEndingAt(this.lastFinal.endMs));
+    this.queue.resetInFlight();
+    this.listener.onPartialsCleared(this.lastFinal.index);
+    this.handleQueueChange();
+    this.completeIfTranscribed();
   }
 
-  private async applyMessage(message: ServerMessage): Promise<void> {
-    if (message.type === 'segment') await this.applySegment(message);
+  private handleMessage(message: ServerMessage): void {
+    if (message.type === 'segment') this.handleSegment(message);
     if (message.type === 'discard') this.listener.onPartialDiscarded(message.index);
-    if (message.type === 'ack') this.applyAck(message.seq);
+    if (message.type === 'ack') this.handleAck(message.seq);
     this.handleQueueChange();
   }
 
-  private async applySegment(message: SegmentMessage): Promise<void> {
+  private handleSegment(message: SegmentMessage): void {
     if (message.index <= this.lastFinal.index) return;
     if (message.isFinal) {
-      await this.listener.saveFinal(message);
       this.lastFinal = message;
-      this.connection.backoff.recordFinal();
-    } else {
-      this.listener.onPartial(message);
+      this.saveQueue.enqueueTask(() => this.listener.saveFinal(message));
     }
+    // A rejected utterance has nothing to show, and is no sign that the processor works.
+    if (message.originalText === '') return;
+    if (message.isFinal) this.connection.backoff.recordFinal();
+    this.listener.onCaption(message);
     this.statusTracker.recordSegment(message);
   }
 
-  private applyAck(seq: number): void {
-    const ackedCount = this.queue.acknowledgeChunks(seq);
+  private handleAck(seq: number): void {
+    const releasedCount = this.releaseAudio(seq);
     // A heartbeat alone is no progress: the server may fail on the same audio every time.
-    if (ackedCount > 0 || this.queue.chunkCount === 0) this.connection.backoff.reset();
+    if (releasedCount > 0 || this.queue.untranscribedCount === 0) this.connection.backoff.reset();
+  }
+
+  /**
+   * Audio up to `seq` is not sent again, but stays queued and stored until the finals before it
+   * are saved. Returns the number of chunks that this newly applies to.
+   */
+  private releaseAudio(seq: number): number {
+    const count = this.queue.markTranscribed(seq);
+    if (count > 0) {
+      this.saveQueue.enqueueTask(() => {
+        this.queue.acknowledgeChunks(seq);
+        this.handleQueueChange();
+      });
+    }
+    return count;
   }
 
   private handleQueueChange(): void {
@@ -173,9 +188,12 @@ export class MeetingStream {
   }
 
   /** An open socket is left for the server to close, which it does after its last message. */
-  private completeIfDrained(): void {
-    if (this.phase !== 'ended' || this.sender || this.queue.chunkCount > 0) return;
-    void this.stop();
-    this.listener.onComplete();
+  private completeIfTranscribed(): void {
+    if (this.phase !== 'ended' || this.sender || this.queue.untranscribedCount > 0) return;
+    this.connection.stop();
+    this.saveQueue.enqueueTask(() => {
+      void this.stop();
+      this.listener.onComplete();
+    });
   }
 }

@@ -10,12 +10,15 @@ export interface PendingAudio {
 }
 
 /**
- * The unacknowledged audio of one meeting, in seq order. The first chunks are in flight: sent on
- * the current connection. The seq values have holes where audio was dropped.
+ * The audio that one meeting may still need, in seq order, with holes where audio was dropped.
+ * It has three parts: chunks that are transcribed, but whose finals are not saved yet; chunks in
+ * flight on the current connection; and unsent chunks.
  */
 export class PendingAudioQueue {
   private readonly chunks: AudioChunk[];
-  private inFlightCount = 0;
+  private transcribedCount = 0;
+  /** The transcribed chunks and those in flight. */
+  private sentCount = 0;
   private lastAckedSeq: number;
   private lastSeq: number;
 
@@ -29,12 +32,16 @@ export class PendingAudioQueue {
     return this.chunks.length;
   }
 
-  get firstChunk(): AudioChunk | undefined {
-    return this.chunks[0];
+  get untranscribedCount(): number {
+    return this.chunks.length - this.transcribedCount;
+  }
+
+  get firstUntranscribedChunk(): AudioChunk | undefined {
+    return this.chunks[this.transcribedCount];
   }
 
   get hasUnsentChunks(): boolean {
-    return this.inFlightCount < this.chunks.length;
+    return this.sentCount < this.chunks.length;
   }
 
   get ackedSeq(): number {
@@ -45,34 +52,44 @@ export class PendingAudioQueue {
     return this.lastSeq + 1;
   }
 
-  /** Returns the ranges that were dropped to stay within the limit. */
+  /** Returns the ranges of untranscribed audio that were dropped to stay within the limit. */
   appendChunk(chunk: Omit<AudioChunk, 'seq'>): SeqRange[] {
     this.lastSeq += 1;
     this.chunks.push({ ...chunk, seq: this.lastSeq });
     if (this.chunks.length <= MAX_PENDING_CHUNKS) return [];
-    return findSeqRanges(this.chunks.splice(this.inFlightCount, OVERFLOW_BLOCK_CHUNKS));
+    if (this.transcribedCount === 0) {
+      return findSeqRanges(this.chunks.splice(this.sentCount, OVERFLOW_BLOCK_CHUNKS));
+    }
+    this.removeTranscribedChunks(1);
+    return [];
   }
 
   /** Returns the unsent chunks that flow control allows, and marks them as in flight. */
   takeSendableChunks(): AudioChunk[] {
-    const chunks = this.chunks.slice(this.inFlightCount, MAX_IN_FLIGHT_CHUNKS);
-    this.inFlightCount += chunks.length;
+    const chunks = this.chunks.slice(this.sentCount, this.transcribedCount + MAX_IN_FLIGHT_CHUNKS);
+    this.sentCount += chunks.length;
     return chunks;
   }
 
-  /** Removes the in-flight chunks up to `seq`, and returns how many they were. */
-  acknowledgeChunks(seq: number): number {
-    const count = Math.min(this.findIndexAfter(seq), this.inFlightCount);
-    if (count === 0) return 0;
-    this.lastAckedSeq = this.chunks[count - 1]!.seq;
-    this.chunks.splice(0, count);
-    this.inFlightCount -= count;
+  /** Marks the in-flight chunks up to `seq` as transcribed, and returns how many they were. */
+  markTranscribed(seq: number): number {
+    const endIndex = Math.min(this.findIndexAfter(seq), this.sentCount);
+    const count = Math.max(0, endIndex - this.transcribedCount);
+    this.transcribedCount += count;
     return count;
   }
 
-  /** Marks every chunk as unsent, after a connection is lost. */
+  /** Removes the transcribed chunks up to `seq`. Call it once their finals are saved. */
+  acknowledgeChunks(seq: number): void {
+    const count = Math.min(this.findIndexAfter(seq), this.transcribedCount);
+    if (count === 0) return;
+    this.lastAckedSeq = this.chunks[count - 1]!.seq;
+    this.removeTranscribedChunks(count);
+  }
+
+  /** Marks the in-flight chunks as unsent, after a connection is lost. */
   resetInFlight(): void {
-    this.inFlightCount = 0;
+    this.sentCount = this.transcribedCount;
   }
 
   getChunksAfter(seq: number, maxCount: number): AudioChunk[] {
@@ -86,6 +103,12 @@ export class PendingAudioQueue {
 
   hasChunksIn({ firstSeq, lastSeq }: SeqRange): boolean {
     return this.findIndexAfter(firstSeq - 1) < this.findIndexAfter(lastSeq);
+  }
+
+  private removeTranscribedChunks(count: number): void {
+    this.chunks.splice(0, count);
+    this.transcribedCount -= count;
+    this.sentCount -= count;
   }
 
   /** The index of the first chunk above `seq`, by binary search. */

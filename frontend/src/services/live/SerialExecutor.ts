@@ -14,11 +14,6 @@ export class SerialExecutor {
     this.lastTask = this.lastTask.then(() => this.runUntilSuccessful(task));
   }
 
-  /** Resolves when every task enqueued so far has run. */
-  waitUntilIdle(): Promise<void> {
-    return this.lastTask;
-  }
-
   /** Skips the waiting tasks, and resolves when the running one has settled. */
   stop(): Promise<void> {
     this.isStopped = true;

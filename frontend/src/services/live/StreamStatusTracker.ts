@@ -74,14 +74,16 @@ export class StreamStatusTracker {
   }
 
   private getBacklogSec(): number {
-    return Math.floor(this.queue.countChunksAfter(this.captionedSeq) / CHUNKS_PER_SECOND);
+    const uncaptionedCount = this.queue.countChunksAfter(this.captionedSeq);
+    const backlogCount = Math.min(uncaptionedCount, this.queue.untranscribedCount);
+    return Math.floor(backlogCount / CHUNKS_PER_SECOND);
   }
 
   private publishStatus(connection: ConnectionState): void {
     const previous = this.status;
     const backlogSec = this.getBacklogSec();
     const isBufferNearlyFull =
-      this.queue.chunkCount >=
+      this.queue.untranscribedCount >=
       (previous.isBufferNearlyFull ? BUFFER_WARNING_RESET_CHUNKS : BUFFER_WARNING_CHUNKS);
     const hasChanged =
       connection !== previous.connection ||

@@ -10,7 +10,7 @@ interface RecordingState {
   pauseReason: PauseReason | null;
   elapsedSec: number;
   inputLevel: number;
-  /** In index order. */
+  /** In index order. Includes the finals that are not saved yet. */
   partials: Segment[];
   /** Since the notice was last dismissed. */
   droppedAudioMs: number;

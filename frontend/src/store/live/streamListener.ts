@@ -38,9 +38,10 @@ export function createStreamListener(
         await dispatch(saveFinalSegment(toSegment(message)));
         removePartials((index) => index <= message.index);
       },
-      onPartial: (message) => dispatch(partialReceived(toSegment(message))),
+      // A final is shown as a partial until it is saved.
+      onCaption: (message) => dispatch(partialReceived({ ...toSegment(message), isFinal: false })),
       onPartialDiscarded: (discardedIndex) => removePartials((index) => index === discardedIndex),
-      onPartialsCleared: () => removePartials(() => true),
+      onPartialsCleared: (lastFinalIndex) => removePartials((index) => index > lastFinalIndex),
       onStatusChange(status) {
         const wasNearlyFull = selectIsBufferNearlyFull(getState());
         dispatch(streamStatusChanged({ meetingId, status }));

@@ -1,4 +1,4 @@
-import { appendChunks, createQueue } from '../../../../test/liveAudio';
+import { appendChunks, applyAck, createQueue } from '../../../../test/liveAudio';
 import type { ClientMessage } from '../../api/types';
 import { ChunkSender } from '../ChunkSender';
 import type { PendingAudioQueue } from '../PendingAudioQueue';
@@ -52,7 +52,7 @@ it.each([
   const queue = createQueue(601);
   const { sender, messages } = createSender(queue);
   sender.sendPending(phase);
-  queue.acknowledgeChunks(0);
+  applyAck(queue, 0);
   sender.sendPending(phase);
   sender.sendPending(phase);
   expect(messages.slice(600)).toMatchObject([{ seq: 599 }, { seq: 600 }, { type }]);

@@ -11,7 +11,6 @@ async function startConnection() {
     refreshAccessToken: jest.fn().mockResolvedValue('refreshed'),
   };
   const listener = {
-    waitUntilReady: jest.fn().mockResolvedValue(undefined),
     onOpen: jest.fn(),
     onMessage: jest.fn(),
     onClose: jest.fn(),
@@ -107,6 +106,16 @@ it('reconnects even if the return of the network is never reported', async () =>
   const { transport, setOnline } = await startConnection();
   setOnline(false);
   await jest.advanceTimersByTimeAsync(500);
+  expect(transport.sockets).toHaveLength(2);
+});
+
+it('opens no socket when stopped by the close that a network change causes', async () => {
+  const { connection, transport, listener, setOnline } = await startConnection();
+  setOnline(false);
+  await jest.advanceTimersByTimeAsync(500);
+  listener.onClose.mockImplementation(() => connection.stop());
+  setOnline(true);
+  await jest.advanceTimersByTimeAsync(60_000);
   expect(transport.sockets).toHaveLength(2);
 });
 

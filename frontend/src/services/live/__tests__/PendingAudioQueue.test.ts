@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 
-import { appendChunks, createQueue, listSeqs, SILENT_CHUNK } from '../../../../test/liveAudio';
+import {
+  appendChunks,
+  applyAck,
+  createQueue,
+  listSeqs,
+  SILENT_CHUNK,
+} from '../../../../test/liveAudio';
 
 it('holds five minutes without dropping audio', () => {
   expect(createQueue(2_999).appendChunk(SILENT_CHUNK)).toEqual([]);
@@ -20,15 +26,15 @@ it('counts chunks for flow control, not seq values', () => {
   const queue = createQueue(3_000);
   queue.takeSendableChunks();
   appendChunks(queue, 1);
-  queue.acknowledgeChunks(2);
+  applyAck(queue, 2);
   expect(queue.takeSendableChunks().map(({ seq }) => seq)).toEqual([700, 701, 702]);
 });
 
 it('ignores an ack below an earlier one', () => {
   const queue = createQueue(10);
   queue.takeSendableChunks();
-  queue.acknowledgeChunks(5);
-  queue.acknowledgeChunks(-1);
+  applyAck(queue, 5);
+  applyAck(queue, -1);
   expect(queue.ackedSeq).toBe(5);
 });
 
@@ -36,8 +42,25 @@ it('keeps unsent chunks whatever the ack says', () => {
   const queue = createQueue(5);
   queue.takeSendableChunks();
   appendChunks(queue, 5);
-  queue.acknowledgeChunks(9);
-  expect(queue.firstChunk?.seq).toBe(5);
+  applyAck(queue, 9);
+  expect(queue.firstUntranscribedChunk?.seq).toBe(5);
+});
+
+it('keeps transcribed chunks, but does not resend them', () => {
+  const queue = createQueue(5);
+  queue.takeSendableChunks();
+  queue.markTranscribed(2);
+  queue.resetInFlight();
+  expect(queue.takeSendableChunks().map(({ seq }) => seq)).toEqual([3, 4]);
+  expect(queue.chunkCount).toBe(5);
+});
+
+it('drops transcribed audio first, without reporting a loss', () => {
+  const queue = createQueue(3_000);
+  queue.takeSendableChunks();
+  queue.markTranscribed(0);
+  expect(queue.appendChunk(SILENT_CHUNK)).toEqual([]);
+  expect(queue.untranscribedCount).toBe(3_000);
 });
 
 it('acknowledges, drops or keeps each chunk exactly once, within both limits', () => {
@@ -58,7 +81,7 @@ it('acknowledges, drops or keeps each chunk exactly once, within both limits', (
           inFlightSeqs.push(...queue.takeSendableChunks().map(({ seq }) => seq));
         } else if (operation === 'ack') {
           const ackedSeqs = inFlightSeqs.splice(0, count);
-          queue.acknowledgeChunks(ackedSeqs.at(-1) ?? -1);
+          applyAck(queue, ackedSeqs.at(-1) ?? -1);
           removedSeqs.push(...ackedSeqs);
         } else {
           queue.resetInFlight();

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { FakeKeyValueStore } from '../../../../test/FakeKeyValueStore';
-import { appendChunks, createQueue, listSeqs } from '../../../../test/liveAudio';
+import { appendChunks, applyAck, createQueue, listSeqs } from '../../../../test/liveAudio';
 import { PendingAudioRepository } from '../PendingAudioRepository';
 import { PendingAudioWriter } from '../PendingAudioWriter';
 import { restoreAudio } from '../restoreAudio';
@@ -23,7 +23,7 @@ function createWriter() {
     },
     async acknowledge(seq: number) {
       queue.takeSendableChunks();
-      queue.acknowledgeChunks(seq);
+      applyAck(queue, seq);
       writer.requestWrite();
       await jest.advanceTimersByTimeAsync(0);
     },

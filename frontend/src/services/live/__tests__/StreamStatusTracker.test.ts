@@ -1,4 +1,4 @@
-import { appendChunks, createQueue } from '../../../../test/liveAudio';
+import { appendChunks, applyAck, createQueue } from '../../../../test/liveAudio';
 import { INITIAL_STREAM_STATUS, StreamStatusTracker } from '../StreamStatusTracker';
 
 function createTracker() {
@@ -14,7 +14,7 @@ function createTracker() {
     },
     acknowledgeUpTo(seconds: number) {
       queue.takeSendableChunks();
-      queue.acknowledgeChunks(seconds * 10 - 1);
+      applyAck(queue, seconds * 10 - 1);
       tracker.updateStatus(true);
     },
   };

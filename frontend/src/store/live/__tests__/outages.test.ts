@@ -132,6 +132,41 @@ describe('a full disk', () => {
     expect(phone.select(selectStorageNotice)).toBe('saveFailed');
   });
 
+  async function createPhoneWithUnsavedSentences(count: number) {
+    const phone = await TestPhone.createRecording();
+    phone.services.keyValueStore.isFull = true;
+    for (let index = 0; index < count; index += 1) await phone.speakSentences(1);
+    return phone;
+  }
+
+  it('does not stop the captions, even beyond the flow control window', async () => {
+    const phone = await createPhoneWithUnsavedSentences(45);
+    expect(phone.select(selectPartials)).toHaveLength(45);
+  });
+
+  it('is not reported as a weak signal', async () => {
+    const phone = await createPhoneWithUnsavedSentences(10);
+    expect(phone.select(selectConnectionState)).toEqual({ kind: 'connected' });
+  });
+
+  it('does not stop the captions after a reconnect', async () => {
+    const phone = await createPhoneWithUnsavedSentences(1);
+    await phone.setOnline(false);
+    await phone.speakSentences(1);
+    await phone.setOnline(true);
+    expect(phone.select(selectPartials)).toMatchObject([{ startMs: 0 }, { startMs: 1_500 }]);
+  });
+
+  it('loses no sentence when it lasts beyond five minutes', async () => {
+    const phone = await createPhoneWithUnsavedSentences(1);
+    for (let count = 0; count < 31; count += 1) await phone.recordSilence(10);
+    await phone.speakSentences(1);
+    phone.services.keyValueStore.isFull = false;
+    await jest.advanceTimersByTimeAsync(2_000);
+    expect(await phone.loadSegments()).toHaveLength(2);
+    expect(phone.getMeeting()?.gaps).toEqual([]);
+  });
+
   it('loses no sentence once space is freed', async () => {
     const phone = await TestPhone.createRecording();
     phone.services.keyValueStore.isFull = true;
