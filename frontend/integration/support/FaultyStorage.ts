@@ -1,43 +1,53 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { WRITE_RETRY_DELAY_MS } from '../../src/config/live';
 import type { KeyValueStore } from '../../src/types/services';
+
+/** Kills the storage at the first write or removal whose keys match. */
+export interface KillRule {
+  matches(keys: readonly string[]): boolean;
+  /** Whether that change still reaches the disk. */
+  isApplied: boolean;
+}
 
 /** One launch's access to the phone's storage. */
 export class FaultyStorage implements KeyValueStore {
   delayMs = 0;
   isFull = false;
   failedWriteCount = 0;
-  private isKilled = false;
+  killRule: KillRule | null = null;
+  /** While true, no call settles and nothing more reaches the disk. */
+  isKilled = false;
   private pendingCount = 0;
-  private lastFailureTime = -Infinity;
 
   constructor(private readonly store: KeyValueStore) {}
 
-  /** True if the app has neither a write in progress nor one to retry. */
-  get isSettled(): boolean {
-    const hasRetried = performance.now() - this.lastFailureTime > 2 * WRITE_RETRY_DELAY_MS;
-    return this.pendingCount === 0 && hasRetried;
-  }
-
-  /** No call settles from now on. A write in progress may or may not have been applied. */
-  kill(): void {
-    this.isKilled = true;
+  get isIdle(): boolean {
+    return this.pendingCount === 0;
   }
 
   getItem: KeyValueStore['getItem'] = (key) => this.run(() => this.store.getItem(key));
   multiGet: KeyValueStore['multiGet'] = (keys) => this.run(() => this.store.multiGet(keys));
   getAllKeys: KeyValueStore['getAllKeys'] = () => this.run(() => this.store.getAllKeys());
   multiRemove: KeyValueStore['multiRemove'] = (keys) =>
-    this.run(() => this.store.multiRemove(keys));
+    this.runChange(keys, () => this.store.multiRemove(keys));
   setItem: KeyValueStore['setItem'] = (key, value) => this.multiSet([[key, value]]);
   multiSet: KeyValueStore['multiSet'] = (entries) =>
-    this.run(async () => {
-      if (!this.isFull) return this.store.multiSet(entries);
-      this.failedWriteCount += 1;
-      this.lastFailureTime = performance.now();
-      throw new Error('database or disk is full');
+    this.runChange(
+      entries.map(([key]) => key),
+      async () => {
+        if (!this.isFull) return this.store.multiSet(entries);
+        this.failedWriteCount += 1;
+        throw new Error('database or disk is full');
+      },
+    );
+
+  private runChange(keys: readonly string[], applyChange: () => Promise<void>): Promise<void> {
+    return this.run(async () => {
+      const rule = this.killRule?.matches(keys) ? this.killRule : null;
+      if (!rule || rule.isApplied) await applyChange();
+      if (rule) this.isKilled = true;
     });
+  }
 
   private async run<Result>(operation: () => Promise<Result>): Promise<Result> {
     this.pendingCount += 1;

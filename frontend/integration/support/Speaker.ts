@@ -10,17 +10,15 @@ const MAX_SILENCE_CHUNKS = 18;
 export interface Utterance extends LanguagePair {
   id: number;
   chunkCount: number;
-  /** The position of its last chunk among all that the speaker has produced. */
-  endPosition: number;
-  /** True if the app was killed before it had to have stored all of this audio. */
-  mayBeLost: boolean;
+  /** The position of its first chunk among all that the speaker has produced. */
+  startPosition: number;
 }
 
 /** An endless track of tagged utterances and silences, with a record of what was said. */
 export class Speaker {
   readonly utterances: Utterance[] = [];
   /** How many chunks have been produced. */
-  position = 0;
+  private position = 0;
   private speechChunks: Int16Array[] = [];
   private silenceChunkCount = 0;
 
@@ -43,9 +41,13 @@ export class Speaker {
     return new Int16Array(CHUNK_SAMPLES);
   }
 
-  /** Makes the next chunk the first of a new utterance. */
+  /** No further utterance starts until `skipToNextUtterance`. */
+  startSilence(): void {
+    this.silenceChunkCount = Infinity;
+  }
+
+  /** Ends the silence after the current utterance. */
   skipToNextUtterance(): void {
-    this.speechChunks = [];
     this.silenceChunkCount = 0;
   }
 
@@ -59,8 +61,7 @@ export class Speaker {
       sourceLang,
       targetLang,
       chunkCount: chunks.length,
-      endPosition: this.position + chunks.length,
-      mayBeLost: false,
+      startPosition: this.position,
     });
   }
 }

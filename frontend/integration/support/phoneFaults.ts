@@ -1,10 +1,11 @@
 /** Each fault lets the speaker talk on, and resolves only once it has really occurred. */
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { CHUNK_MS } from '../../src/config/live';
+import { CHUNK_MS, WRITE_RETRY_DELAY_MS } from '../../src/config/live';
 import { changeLanguages, pauseMeeting, resumeMeeting } from '../../src/store/live/thunks';
 import { LANGS } from '../../src/types/language';
 import type { DropRule, FaultySocket, LinkMessage } from './FaultySocket';
+import type { KillRule } from './FaultyStorage';
 import type { Random } from './Random';
 import type { SimulatedPhone } from './SimulatedPhone';
 import { waitUntil } from './waitUntil';
@@ -106,24 +107,65 @@ const expireToken: PhoneFault = async (phone) => {
 
 const fillDisk: PhoneFault = async (phone, random) => {
   const { storage } = phone.launch;
+  await phone.waitUntilStorageIsIdle();
   const { failedWriteCount } = storage;
   storage.isFull = true;
   await dropBetweenFinalAndAck(phone, random);
   await phone.speakUntil('a failed write', () => storage.failedWriteCount > failedWriteCount);
+  await dropAtAnyMessage(phone, random);
   storage.isFull = false;
+  // Timers of equal delay fire in order, so the app has retried its writes when this one fires.
+  await sleep(WRITE_RETRY_DELAY_MS);
 };
 
-const restartApp: PhoneFault = async (phone, random) => {
+async function restartAndResume(phone: SimulatedPhone, random: Random): Promise<void> {
   await phone.restartApp();
   await sleep(random.drawInteger(0, 200));
   await phone.launch.store.dispatch(resumeMeeting());
+}
+
+const killApp: PhoneFault = async (phone, random) => {
+  await phone.speakUntilSpeechIsStored();
+  await restartAndResume(phone, random);
 };
 
-const restartAppWhileSavingFinal: PhoneFault = async (phone, random) => {
-  phone.launch.storage.delayMs = 40;
+/** Buffers speech offline, so that finals, acks and deletions are certain to follow. */
+async function killAppAt(phone: SimulatedPhone, random: Random, rule: KillRule): Promise<void> {
+  const { storage } = phone.launch;
+  phone.setOnline(false);
+  await phone.speakChunks(random.drawInteger(0, 60));
+  await phone.speakUntilSpeechIsStored();
+  storage.delayMs = random.drawInteger(0, 40);
+  storage.killRule = rule;
+  phone.setOnline(true);
+  await phone.speakUntil('the write to kill at', () => storage.isKilled);
+  await restartAndResume(phone, random);
+}
+
+const killAppWhileSavingFinal: PhoneFault = (phone, random) =>
+  killAppAt(phone, random, {
+    matches: (keys) => keys.some((key) => key.includes('/segments/')),
+    isApplied: random.drawBoolean(),
+  });
+
+const killAppAtAnyWrite: PhoneFault = (phone, random) => {
+  let remainingCount = random.drawInteger(0, 6);
+  return killAppAt(phone, random, {
+    matches: () => remainingCount-- === 0,
+    isApplied: random.drawBoolean(),
+  });
+};
+
+/** The finals that the app has received, and shown, were never saved. */
+const killAppOnFullDisk: PhoneFault = async (phone, random) => {
+  const { storage } = phone.launch;
+  phone.setOnline(false);
+  await phone.speakUntilSpeechIsStored();
+  storage.isFull = true;
+  phone.setOnline(true);
   await dropBetweenFinalAndAck(phone, random);
-  await phone.speakChunks(random.drawInteger(0, 12));
-  await restartApp(phone, random);
+  await dropAt(phone, { matches: ({ type }) => type === 'ack', isDelivered: true });
+  await restartAndResume(phone, random);
 };
 
 const swapLanguages: PhoneFault = async (phone, random) => {
@@ -175,9 +217,11 @@ export const PHONE_FAULTS: FaultEntry[] = [
   ['expired token', expireToken, 1],
   ['slow storage and a drop', withSlowStorage(dropBetweenFinalAndAck), 3],
   ['full disk and a drop', fillDisk, 1],
-  ['app restart', restartApp, 2],
-  ['app restart while offline', whileOffline(restartApp), 1],
-  ['app restart while saving a final', restartAppWhileSavingFinal, 1],
+  ['app kill', killApp, 1],
+  ['app kill while offline', whileOffline(killApp), 1],
+  ['app kill while saving a final', killAppWhileSavingFinal, 1],
+  ['app kill at any write', killAppAtAnyWrite, 2],
+  ['app kill on a full disk', killAppOnFullDisk, 1],
   ['swap while offline', whileOffline(swapLanguages), 3],
   ['pause while offline', whileOffline(pauseAndResume), 2],
 ];

@@ -21,11 +21,12 @@ export function createServerFaults(
   }
 
   const failProcessors: PhoneFault = async (phone) => {
+    const countOutageCloses = (): number =>
+      phone.closeCodes.filter((code) => code === PROCESSOR_UNAVAILABLE).length;
+    const earlierCount = countOutageCloses();
     processors.isAvailable = false;
     try {
-      await phone.speakUntil('close code 1013', () =>
-        phone.closeCodes.includes(PROCESSOR_UNAVAILABLE),
-      );
+      await phone.speakUntil('close code 1013', () => countOutageCloses() > earlierCount);
     } finally {
       processors.isAvailable = true;
     }

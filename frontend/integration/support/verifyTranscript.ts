@@ -21,19 +21,6 @@ function verifyOrder(segments: Segment[]): void {
   });
 }
 
-/** Maps each utterance's id to the segments that hold its chunks, boundaries aside. */
-function groupInnerChunks(segments: Segment[], utterances: Utterance[]): Map<number, Segment[]> {
-  const segmentsById = new Map(utterances.map(({ id }): [number, Segment[]] => [id, []]));
-  for (const segment of segments) {
-    for (const { utteranceId, offset } of parseTags(segment.originalText)) {
-      const { chunkCount } = utterances[utteranceId - 1]!;
-      const isInner = offset >= BOUNDARY_CHUNKS && offset < chunkCount - BOUNDARY_CHUNKS;
-      if (isInner) segmentsById.get(utteranceId)!.push(segment);
-    }
-  }
-  return segmentsById;
-}
-
 /** Asserts that each utterance is one segment of its own, whole, in order and with its pair. */
 export function verifyTranscript(segments: Segment[], utterances: Utterance[]): void {
   verifyOrder(segments);
@@ -41,17 +28,20 @@ export function verifyTranscript(segments: Segment[], utterances: Utterance[]): 
     assert.notEqual(originalText, '', `segment ${index} was rejected`);
   }
 
-  const segmentsById = groupInnerChunks(segments, utterances);
+  const savedChunks = segments.flatMap((segment) =>
+    parseTags(segment.originalText).map((tag) => ({ ...tag, segment })),
+  );
   let previousSegment: Segment | undefined;
-  for (const { id, chunkCount, mayBeLost, sourceLang, targetLang } of utterances) {
-    const chunkSegments = segmentsById.get(id)!;
-    if (!mayBeLost) {
-      const expectedCount = chunkCount - 2 * BOUNDARY_CHUNKS;
-      assert.equal(chunkSegments.length, expectedCount, `utterance ${id} is missing audio`);
-    }
-    const [segment] = chunkSegments;
-    if (!segment) continue;
-    assert.equal(new Set(chunkSegments).size, 1, `utterance ${id} is split`);
+  for (const { id, chunkCount, sourceLang, targetLang } of utterances) {
+    const innerChunks = savedChunks.filter(
+      ({ utteranceId, offset }) =>
+        utteranceId === id && offset >= BOUNDARY_CHUNKS && offset < chunkCount - BOUNDARY_CHUNKS,
+    );
+    const expectedCount = chunkCount - 2 * BOUNDARY_CHUNKS;
+    assert.equal(innerChunks.length, expectedCount, `utterance ${id} is missing audio`);
+
+    const { segment } = innerChunks[0]!;
+    assert.equal(innerChunks.at(-1)!.segment, segment, `utterance ${id} is split`);
     assert.notEqual(segment, previousSegment, `utterance ${id} is merged with the previous one`);
     assert.deepEqual(
       [segment.spokenLang, segment.targetLang],
