@@ -14,6 +14,14 @@ def test_chunked_scores_equal_those_of_the_whole_recording():
     [expected] = get_model().run(["speech_probs"], {"input": frames, "h": state, "c": state})
 
     detector = VoiceActivityDetector(get_model(), first_seq=0)
-    scores = [score for chunk in chunks for score in detector.score_chunk(chunk)]
+    scores = [score for chunk in chunks for score in detector.score_chunks([chunk])[0]]
 
     assert scores == pytest.approx(expected.ravel().tolist(), abs=1e-4)
+
+
+def test_scores_do_not_depend_on_how_chunks_are_grouped():
+    chunks = read_chunks("en-send-invoice")
+    detector = VoiceActivityDetector(get_model(), first_seq=0)
+    expected = [detector.score_chunks([chunk])[0] for chunk in chunks]
+
+    assert VoiceActivityDetector(get_model(), first_seq=0).score_chunks(chunks) == expected

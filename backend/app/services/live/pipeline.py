@@ -7,7 +7,7 @@ import asyncio
 import time
 from collections import deque
 from collections.abc import AsyncIterable, Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from itertools import count
 
 from onnxruntime import InferenceSession
@@ -30,6 +30,8 @@ from app.services.live.voice_activity import VoiceActivityDetector
 from app.services.processors import Processors
 
 CONTEXT_UTTERANCE_COUNT = 3
+# Half of a model call's cost is fixed, and between utterances nothing waits for its result.
+IDLE_BATCH_CHUNKS = 4
 
 
 class InvalidMessageError(Exception):
@@ -53,6 +55,7 @@ class AudioRun:
 
     detector: VoiceActivityDetector
     segmenter: Segmenter
+    unscored_chunks: list[bytes] = field(default_factory=list)
 
 
 class Pipeline:
@@ -118,14 +121,24 @@ class Pipeline:
             VoiceActivityDetector(self._services.voice_activity_model, message.seq),
             Segmenter(self._services.settings, message.seq),
         )
-        if clip := run.segmenter.push(message.pcm, run.detector.score_chunk(message.pcm)):
-            self._handle_clip(clip)
+        run.unscored_chunks.append(message.pcm)
+        if not run.segmenter.is_idle or len(run.unscored_chunks) >= IDLE_BATCH_CHUNKS:
+            self._segment_chunks(run)
+
+    def _segment_chunks(self, run: AudioRun) -> None:
+        chunks = run.unscored_chunks
+        for pcm, probabilities in zip(chunks, run.detector.score_chunks(chunks), strict=True):
+            if clip := run.segmenter.push(pcm, probabilities):
+                self._handle_clip(clip)
+        chunks.clear()
         self._sequencer.release_audio(run.segmenter.first_buffered_seq - 1)
 
     def _close_run(self) -> None:
-        if self._run is not None and (clip := self._run.segmenter.flush()):
+        run, self._run = self._run, None
+        if run is not None and run.unscored_chunks:
+            self._segment_chunks(run)
+        if run is not None and (clip := run.segmenter.flush()):
             self._handle_clip(clip)
-        self._run = None
         self._sequencer.release_audio(self._last_seq)
         self._sequencer.request_ack()
 

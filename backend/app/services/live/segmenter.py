@@ -66,6 +66,10 @@ class Segmenter:
         # No later clip includes audio before this chunk.
         self.first_buffered_seq = first_seq
 
+    @property
+    def is_idle(self) -> bool:
+        return self._utterance is None
+
     def push(self, pcm: bytes, probabilities: list[float]) -> Clip | None:
         """Add the next chunk, and return the clip that it makes due, if any."""
         self._chunks.append(pcm)

@@ -1,6 +1,8 @@
 """Speech probabilities from the Silero voice activity model."""
 
+from collections.abc import Sequence
 from importlib.metadata import distribution
+from itertools import pairwise
 
 import numpy as np
 from onnxruntime import InferenceSession, SessionOptions
@@ -38,17 +40,28 @@ class VoiceActivityDetector:
         frame_offset = first_seq * CHUNK_SAMPLES % FRAME_SAMPLES
         self._pcm = bytes((CONTEXT_SAMPLES + frame_offset) * SAMPLE_BYTES)
 
-    def score_chunk(self, pcm: bytes) -> list[float]:
-        """Return the speech probability of each of the 3 or 4 frames that this chunk completes."""
-        pcm = self._pcm + pcm
-        offsets = range(0, len(pcm) - WINDOW_BYTES + 1, FRAME_BYTES)
-        windows = b"".join([pcm[offset : offset + WINDOW_BYTES] for offset in offsets])
-        self._pcm = pcm[len(offsets) * FRAME_BYTES :]
-        frames = np.frombuffer(windows, "<i2").astype(np.float32).reshape(len(offsets), -1)
+    def score_chunks(self, chunks: Sequence[bytes]) -> list[list[float]]:
+        """Return the speech probabilities of the 3 or 4 frames that each chunk completes.
+
+        They are the same however the chunks are grouped into calls.
+        """
+        windows: list[bytes] = []
+        boundaries = [0]
+        for chunk in chunks:
+            pcm = self._pcm + chunk
+            offsets = range(0, len(pcm) - WINDOW_BYTES + 1, FRAME_BYTES)
+            windows += [pcm[offset : offset + WINDOW_BYTES] for offset in offsets]
+            boundaries.append(len(windows))
+            self._pcm = pcm[len(offsets) * FRAME_BYTES :]
+        frames = np.frombuffer(b"".join(windows), "<i2").astype(np.float32)
         frames /= 32768
         probabilities, self._hidden_state, self._cell_state = self._model.run(
             ["speech_probs", "hn", "cn"],
-            {"input": frames, "h": self._hidden_state, "c": self._cell_state},
+            {
+                "input": frames.reshape(len(windows), -1),
+                "h": self._hidden_state,
+                "c": self._cell_state,
+            },
         )
         scores: list[float] = probabilities.ravel().tolist()
-        return scores
+        return [scores[start:end] for start, end in pairwise(boundaries)]
