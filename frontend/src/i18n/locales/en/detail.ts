@@ -63,6 +63,7 @@ export const detail = {
     untranslated: 'Some lines aren’t translated yet.',
     update: 'Update summary',
     translateLines: 'Translate them',
+    ready: 'The summary is ready',
     generatingTitle: 'Generating summary…',
     generatingMessage: 'You can read the transcript meanwhile.',
     uploadingTitle: 'Finishing the transcript…',
@@ -74,7 +75,9 @@ export const detail = {
     waitingMessage: 'The summary starts by itself when you’re back online.',
     failedTitle: 'Couldn’t make the summary',
     failedMessage: 'The summary service didn’t answer.',
-    transcriptIsSafe: 'Your transcript is safe on this phone.',
+    storageFailedMessage:
+      'The summary couldn’t be read or saved. Check that this phone has free space.',
+    transcriptIsSafe: '{{reason}} Your transcript is safe on this phone.',
     nothingTitle: 'Nothing to summarise',
     nothingMessage: 'No speech was picked up. Next time, put the phone closer to the speakers.',
     notRequestedTitle: 'No summary in {{language}} yet',

@@ -7,6 +7,7 @@ export const live = {
   swap: 'Swap languages',
   sourceLang: { title: 'Translate from', button: 'From {{language}}' },
   targetLang: { title: 'Translate to', button: 'To {{language}}' },
+  languagesChanged: 'Translating from {{source}} to {{target}}',
   jumpToLatest: 'Jump to latest',
   status: {
     connecting: 'Connecting',
@@ -37,8 +38,9 @@ export const live = {
     server_audio_limit: 'Tolka is at capacity for today. Audio is being buffered',
     bufferNearlyFull: 'The 5-minute buffer is almost full. Pause, or the oldest audio will be lost',
     audioDropped: 'The buffer was full, so the oldest {{duration}} of audio was lost',
+    audioDroppedAnnouncement: 'The buffer is full, so the oldest audio is being lost',
     nearMaxDuration: 'This meeting ends at 3 hours',
-    sessionExpired: 'Your sign-in has expired. Pause to sign in again; the audio is being buffered',
+    sessionExpired: 'Your sign-in has expired. Pause to sign in again',
     microphoneDenied: 'Tolka needs the microphone to resume',
   },
   paused: {

@@ -37,6 +37,7 @@ export const meetings = {
     noResultsTitle: 'No results',
     noResultsMessage: 'Nothing matches “{{query}}”. Try another word, or another language.',
     failedTitle: 'Couldn’t search your meetings',
+    failedMessage: 'The meetings on this phone couldn’t be read.',
     fields: {
       original: 'Original',
       translation: 'Translation',

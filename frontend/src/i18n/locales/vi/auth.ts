@@ -4,7 +4,7 @@ import type { auth as en } from '../en/auth';
 export const auth: Translation<typeof en> = {
   tagline: '中文 · English · Tiếng\u00a0Việt, song\u00a0song',
   readerLangButton: 'Tôi đọc {{language}}',
-  email: 'E-mail',
+  email: 'Email',
   emailPlaceholder: 'ten@example.com',
   password: 'Mật khẩu',
   passwordHint: 'Ít nhất {{length}} ký tự',
@@ -26,11 +26,11 @@ export const auth: Translation<typeof en> = {
     title: 'Tạo tài khoản',
     subtitle: 'Cuộc họp đầu tiên miễn phí',
     submit: 'Tạo tài khoản',
-    agreement: 'Khi tiếp tục, bạn đồng ý với điều khoản và chính sách quyền riêng tư.',
+    agreement: 'Khi tiếp tục, bạn đồng ý với điều khoản và chính sách bảo mật.',
   },
   reset: {
     title: 'Đặt lại mật khẩu',
-    subtitle: 'Chúng tôi sẽ gửi mã qua e-mail cho bạn.',
+    subtitle: 'Chúng tôi sẽ gửi mã qua email cho bạn.',
     sendCode: 'Gửi mã',
     codeTitle: 'Kiểm tra hộp thư',
     codeSubtitle: 'Nếu {{email}} có tài khoản, mã sẽ được gửi tới ngay.',
@@ -39,6 +39,6 @@ export const auth: Translation<typeof en> = {
     submit: 'Đặt lại mật khẩu',
     resendCode: 'Gửi mã mới',
     codeResent: 'Đã gửi mã mới',
-    changeEmail: 'Đổi e-mail',
+    changeEmail: 'Đổi email',
   },
 };

@@ -16,7 +16,7 @@ export const common: Translation<typeof en> = {
   to: 'Sang',
   readerLang: 'Tôi đọc',
   terms: 'Điều khoản',
-  privacy: 'Riêng tư',
+  privacy: 'Bảo mật',
   discard: {
     title: 'Bỏ các thay đổi?',
     message: 'Nội dung bạn vừa nhập chưa được lưu.',
@@ -33,11 +33,12 @@ export const common: Translation<typeof en> = {
   yesterday: 'Hôm qua',
   fault: {
     title: 'Màn hình này gặp sự cố',
-    message: 'Các cuộc họp của bạn vẫn an toàn, và bản ghi đang chạy vẫn tiếp tục.',
+    message: 'Các cuộc họp của bạn vẫn an toàn. Nếu đang họp, Tolka vẫn tiếp tục ghi âm.',
     reload: 'Tải lại',
   },
   storageNotice: {
-    recordUnreadable: 'Không đọc được một bản ghi bị hỏng. Các cuộc họp khác vẫn an toàn.',
-    newerFormat: 'Một số bản ghi thuộc phiên bản Tolka mới hơn. Hãy cập nhật ứng dụng để mở.',
+    recordUnreadable: 'Một phần dữ liệu bị hỏng nên không đọc được. Các cuộc họp khác vẫn an toàn.',
+    newerFormat:
+      'Một số dữ liệu được tạo bằng phiên bản Tolka mới hơn. Hãy cập nhật ứng dụng để mở.',
   },
 };

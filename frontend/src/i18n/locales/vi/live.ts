@@ -7,9 +7,10 @@ export const live: Translation<typeof en> = {
   pause: 'Tạm dừng',
   resume: 'Tiếp tục',
   end: 'Kết thúc',
-  swap: 'Đổi chiều ngôn ngữ',
+  swap: 'Đổi chiều dịch',
   sourceLang: { title: 'Dịch từ', button: 'Từ {{language}}' },
   targetLang: { title: 'Dịch sang', button: 'Sang {{language}}' },
+  languagesChanged: 'Đang dịch từ {{source}} sang {{target}}',
   jumpToLatest: 'Đến câu mới nhất',
   status: {
     connecting: 'Đang kết nối',
@@ -32,17 +33,17 @@ export const live: Translation<typeof en> = {
   },
   banner: {
     reconnecting: 'Đang kết nối lại… âm thanh đang được lưu tạm',
-    catchingUp: 'Đã có mạng. Đang bắt kịp…',
+    catchingUp: 'Đã có mạng. Đang chép lời phần lưu tạm…',
     behind: 'Sóng yếu. Phụ đề đang bị chậm',
     serviceUnavailable: 'Dịch vụ chép lời đang gián đoạn. Âm thanh được lưu tạm trong lúc thử lại',
     connection_limit: 'Tài khoản này đang có quá nhiều cuộc họp. Âm thanh đang được lưu tạm',
     account_audio_limit: 'Bạn đã dùng hết số giờ họp hôm nay. Âm thanh đang được lưu tạm',
-    server_audio_limit: 'Tolka đã hết công suất hôm nay. Âm thanh đang được lưu tạm',
+    server_audio_limit: 'Hôm nay Tolka đã quá tải. Âm thanh đang được lưu tạm',
     bufferNearlyFull: 'Bộ nhớ tạm 5 phút sắp đầy. Hãy tạm dừng, nếu không phần cũ nhất sẽ mất',
     audioDropped: 'Bộ nhớ tạm đã đầy nên {{duration}} âm thanh cũ nhất đã mất',
+    audioDroppedAnnouncement: 'Bộ nhớ tạm đã đầy nên phần âm thanh cũ nhất đang bị mất',
     nearMaxDuration: 'Cuộc họp sẽ tự kết thúc khi đủ 3 giờ',
-    sessionExpired:
-      'Phiên đăng nhập đã hết hạn. Hãy tạm dừng để đăng nhập lại; âm thanh đang được lưu tạm',
+    sessionExpired: 'Phiên đăng nhập đã hết hạn. Hãy tạm dừng để đăng nhập lại',
     microphoneDenied: 'Tolka cần quyền dùng micrô để tiếp tục',
   },
   paused: {
@@ -54,7 +55,7 @@ export const live: Translation<typeof en> = {
   },
   confirmEnd: {
     title: 'Kết thúc cuộc họp này?',
-    message: 'Tolka sẽ ngừng ghi âm và viết bản tóm tắt.',
+    message: 'Tolka sẽ ngừng ghi âm và tạo bản tóm tắt.',
     bufferedMessage:
       'Tolka sẽ ngừng ghi âm. Phần lưu tạm sẽ được chép lời khi có kết nối, rồi được tóm tắt.',
     confirm: 'Kết thúc cuộc họp',
@@ -68,8 +69,8 @@ export const live: Translation<typeof en> = {
     extraLarge: 'Rất lớn',
   },
   faceToFace: {
-    open: 'Chế độ đối diện',
-    close: 'Đóng chế độ đối diện',
+    open: 'Chế độ mặt đối mặt',
+    close: 'Đóng chế độ mặt đối mặt',
     empty: 'Hãy bắt đầu nói. Cuộc trò chuyện sẽ hiện tại đây bằng tiếng Việt.',
   },
 };

@@ -10,14 +10,14 @@ export const meetings: Translation<typeof en> = {
     firstIsFree: 'Cuộc họp đầu tiên miễn phí',
   },
   status: {
-    live: 'Đang ghi',
+    live: 'Đang ghi âm',
     paused: 'Đã tạm dừng',
     transcribing: 'Đang hoàn tất bản ghi',
     waitingForConnection: 'Đang chờ kết nối',
     ended: 'Không có gì để tóm tắt',
     summarizing: 'Đang tạo tóm tắt',
     summarized: 'Đã tóm tắt',
-    summaryFailed: 'Tóm tắt bị lỗi',
+    summaryFailed: 'Không tóm tắt được',
   },
   unfinished: {
     heading: 'Cuộc họp chưa kết thúc',
@@ -31,7 +31,7 @@ export const meetings: Translation<typeof en> = {
       'Bản ghi và bản tóm tắt của “{{title}}” sẽ bị xóa khỏi điện thoại này và không thể khôi phục.',
   },
   search: {
-    placeholder: 'Tìm tiêu đề và bản ghi',
+    placeholder: 'Tìm theo tiêu đề, bản ghi',
     searching: 'Đang tìm…',
     meetingCount_other: '{{count}} cuộc họp',
     matchCount_other: '{{count}} kết quả',
@@ -39,6 +39,7 @@ export const meetings: Translation<typeof en> = {
     noResultsMessage:
       'Không có nội dung nào khớp với “{{query}}”. Hãy thử từ khác hoặc ngôn ngữ khác.',
     failedTitle: 'Không tìm kiếm được',
+    failedMessage: 'Không đọc được các cuộc họp trên điện thoại này.',
     fields: {
       original: 'Bản gốc',
       translation: 'Bản dịch',

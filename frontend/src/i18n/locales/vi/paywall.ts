@@ -4,8 +4,8 @@ import type { paywall as en } from '../en/paywall';
 export const paywall: Translation<typeof en> = {
   title: 'Lưu mọi cuộc họp bằng hai ngôn ngữ',
   reason: {
-    freeAvailable: 'Cuộc họp đầu tiên miễn phí. Đăng ký để họp tiếp.',
-    freeUsed: 'Bạn đã dùng cuộc họp miễn phí.',
+    freeAvailable: 'Cuộc họp đầu tiên miễn phí. Đăng ký gói để họp tiếp.',
+    freeUsed: 'Bạn đã dùng hết lượt họp miễn phí.',
     expired: 'Gói của bạn đã hết hạn. Các cuộc họp cũ vẫn xem được.',
     active: 'Tolka Pro đã được kích hoạt',
   },
@@ -20,7 +20,7 @@ export const paywall: Translation<typeof en> = {
   },
   summaries: {
     title: 'Tóm tắt và xuất tệp',
-    limits: 'Markdown, và {{summaryCount}} bản tóm tắt mỗi ngày',
+    limits: 'Xuất Markdown, {{summaryCount}} bản tóm tắt mỗi ngày',
     limitsUnknown: 'Chủ đề, ý chính và Markdown',
   },
   planName: 'Tolka Pro',
@@ -30,8 +30,8 @@ export const paywall: Translation<typeof en> = {
     month: 'mỗi tháng',
     year: 'mỗi năm',
   },
-  loadingPrice: 'Đang lấy giá…',
-  subscribe: 'Đăng ký',
+  loadingPrice: 'Đang tải giá…',
+  subscribe: 'Đăng ký gói',
   restore: 'Khôi phục',
   outcome: {
     pending: 'Giao dịch đang chờ duyệt. Gói sẽ bắt đầu ngay khi cửa hàng xác nhận.',

@@ -5,7 +5,7 @@ export const settings: Translation<typeof en> = {
   title: 'Cài đặt',
   defaultLanguages: 'Ngôn ngữ mặc định',
   readerLangHint:
-    'Giao diện và bản tóm tắt dùng ngôn ngữ này, và nó được làm nổi bật trong bản ghi.',
+    'Ngôn ngữ này được dùng cho giao diện, bản tóm tắt và được làm nổi bật trong bản ghi.',
   plan: {
     label: 'Gói',
     freeAvailable: '1 cuộc họp miễn phí',
@@ -20,8 +20,8 @@ export const settings: Translation<typeof en> = {
     offlineAudio: 'Âm thanh lưu tạm khi mất mạng',
     glossaryTerms: 'Số thuật ngữ',
     audioPerDay: 'Thời gian họp mỗi ngày',
-    concurrentMeetings: 'Số máy họp cùng lúc',
-    summariesPerDay: 'Bản tóm tắt mỗi ngày',
+    concurrentMeetings: 'Số thiết bị họp cùng lúc',
+    summariesPerDay: 'Số bản tóm tắt mỗi ngày',
     translationsPerDay: 'Số câu dịch thêm mỗi ngày',
     loadFailed: 'Không tải được hạn mức mỗi ngày.',
   },
@@ -34,8 +34,7 @@ export const settings: Translation<typeof en> = {
   deletion: {
     label: 'Xóa tài khoản và dữ liệu',
     title: 'Xóa tài khoản của bạn?',
-    message:
-      'Tài khoản và mọi cuộc họp của tài khoản trên điện thoại này sẽ bị xóa và không thể khôi phục.',
+    message: 'Tài khoản cùng mọi cuộc họp của bạn trên điện thoại này sẽ bị xóa vĩnh viễn.',
     subscriptionNote: 'Việc này không hủy gói đăng ký. Hãy hủy gói trong cửa hàng trước.',
     manageSubscription: 'Quản lý gói đăng ký',
     confirm: 'Xóa tài khoản',
@@ -50,7 +49,7 @@ export const settings: Translation<typeof en> = {
   glossary: {
     title: 'Thuật ngữ',
     termCount_other: '{{count}} mục',
-    usage: '{{termCount}} trên {{maxCount}} mục',
+    usage: '{{termCount}}/{{maxCount}} thuật ngữ',
     explanation: 'Thuật ngữ được gửi kèm mỗi cuộc họp để gợi ý, và không bao giờ lưu trên máy chủ.',
     emptyTitle: 'Chưa có thuật ngữ nào',
     emptyMessage: 'Thêm tên riêng và thuật ngữ sản phẩm để Tolka nghe đúng và dịch theo ý bạn.',

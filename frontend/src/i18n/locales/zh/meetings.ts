@@ -25,9 +25,9 @@ export const meetings: Translation<typeof en> = {
     endFirst: '请先结束这场会议，再开始新的会议',
   },
   deletion: {
-    button: '删除{{title}}',
+    button: '删除“{{title}}”',
     title: '删除这场会议？',
-    message: '“{{title}}”的记录和摘要将从这部手机中移除，且无法恢复。',
+    message: '“{{title}}”的记录和摘要将从这部手机上删除，且无法恢复。',
   },
   search: {
     placeholder: '搜索标题和会议记录',
@@ -37,6 +37,7 @@ export const meetings: Translation<typeof en> = {
     noResultsTitle: '没有搜索结果',
     noResultsMessage: '没有找到与“{{query}}”匹配的内容。换个词或换种语言试试。',
     failedTitle: '无法搜索会议',
+    failedMessage: '无法读取这部手机上的会议。',
     fields: {
       original: '原文',
       translation: '译文',

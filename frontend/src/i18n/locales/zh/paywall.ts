@@ -26,9 +26,9 @@ export const paywall: Translation<typeof en> = {
   planName: 'Tolka Pro',
   renewal: '自动续订，可随时取消',
   period: {
-    week: '每周',
-    month: '每月',
-    year: '每年',
+    week: '/ 周',
+    month: '/ 月',
+    year: '/ 年',
   },
   loadingPrice: '正在获取价格…',
   subscribe: '订阅',

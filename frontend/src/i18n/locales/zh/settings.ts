@@ -4,7 +4,7 @@ import type { settings as en } from '../en/settings';
 export const settings: Translation<typeof en> = {
   title: '设置',
   defaultLanguages: '默认语言',
-  readerLangHint: '界面和摘要将使用这种语言，会议记录中也会突出显示它。',
+  readerLangHint: '界面和摘要将使用这种语言，它在会议记录中也会突出显示。',
   plan: {
     label: '订阅',
     freeAvailable: '1 场免费会议',
@@ -33,7 +33,7 @@ export const settings: Translation<typeof en> = {
   deletion: {
     label: '删除账号和数据',
     title: '删除你的账号？',
-    message: '你的账号及其在这部手机上的所有会议都将被清除，且无法恢复。',
+    message: '你的账号及其在这部手机上的所有会议都将被删除，且无法恢复。',
     subscriptionNote: '删除账号不会取消订阅，请先在应用商店中取消。',
     manageSubscription: '管理订阅',
     confirm: '删除账号',
@@ -56,7 +56,7 @@ export const settings: Translation<typeof en> = {
     editTitle: '编辑词条',
     term: '名称或术语',
     translations: '固定译法（选填）',
-    deleteButton: '删除{{term}}',
+    deleteButton: '删除“{{term}}”',
     deleteTitle: '删除这个词条？',
     deleteMessage: '之后的会议将不再使用“{{term}}”作为提示。',
   },
