@@ -6,6 +6,8 @@ export class FakeKeyValueStore implements KeyValueStore {
   readonly readKeys: string[] = [];
   /** While true, writes reject as they do on a full disk. */
   isFull = false;
+  /** While true, reads reject. */
+  isUnreadable = false;
   readDelayMs = 0;
 
   async getItem(key: string): Promise<string | null> {
@@ -19,6 +21,7 @@ export class FakeKeyValueStore implements KeyValueStore {
 
   async multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
     if (this.readDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, this.readDelayMs));
+    if (this.isUnreadable) throw new Error('disk I/O error');
     this.readKeys.push(...keys);
     return keys.map((key) => [key, this.values.get(key) ?? null]);
   }
@@ -33,6 +36,7 @@ export class FakeKeyValueStore implements KeyValueStore {
   }
 
   async getAllKeys(): Promise<string[]> {
+    if (this.isUnreadable) throw new Error('disk I/O error');
     return [...this.values.keys()];
   }
 }

@@ -11,6 +11,10 @@ export async function selectRadio(name: Name): Promise<void> {
   await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
+export async function selectTab(name: Name): Promise<void> {
+  await fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
 export async function fillField(label: Name, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -4,18 +4,10 @@ import { SCRIPT_LINES } from '../../dev/fakeServer/script';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { createFakeServices, type FakeServices } from '../../test/createFakeServices';
 import { createSampleMeeting } from '../../test/createSampleMeeting';
+import { fillField, openTab, pressButton, selectRadio } from '../../test/interactions';
 import { renderSignedInApp } from '../../test/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
-
-async function pressButton(name: string) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await fireEvent.press(buttons.at(-1)!);
-}
-
-async function selectLanguage(side: 'From' | 'To', name: string) {
-  await fireEvent.press(within(await screen.findByLabelText(side)).getByText(name));
-}
 
 async function openNewMeeting() {
   await pressButton('Start');
@@ -73,7 +65,7 @@ it('acceptance 2: speech appears in English on the left and Vietnamese on the ri
 it('acceptance 3: the same language on both sides disables Start and shows a hint', async () => {
   await renderSignedInApp({ profile: { defaultSource: 'zh', defaultTarget: 'en' } });
   await openNewMeeting();
-  await selectLanguage('To', '中文');
+  await selectRadio('To 中文');
   expect(screen.getByText('Choose two different languages')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: 'Start' }).at(-1)).toBeDisabled();
 });
@@ -191,13 +183,13 @@ it('acceptance 11: Retry makes a failed summary once the service is back', async
 
 it('acceptance 12: after account deletion, signing up again shows an empty list', async () => {
   await renderSignedInApp({ meetings: [createSampleMeeting()] });
-  await fireEvent.press(await screen.findByText('Settings'));
+  await openTab('Settings');
   await pressButton('Delete account and data');
   await pressButton('Delete account');
 
   await pressButton('Create an account');
-  await fireEvent.changeText(await screen.findByLabelText('E-mail'), TEST_LOGIN.email);
-  await fireEvent.changeText(screen.getByLabelText('Password'), TEST_LOGIN.password);
+  await fillField('E-mail', TEST_LOGIN.email);
+  await fillField('Password', TEST_LOGIN.password);
   await pressButton('Create account');
   expect(await screen.findByText('No meetings yet')).toBeOnTheScreen();
 });

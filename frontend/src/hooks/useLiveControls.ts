@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../contexts/ServicesContext';
 import { selectPauseReason } from '../store/live/selectors';
 import { changeLanguages, endMeeting, pauseMeeting, resumeMeeting } from '../store/live/thunks';
-import type { Lang, LanguagePair } from '../types/language';
+import { LANGUAGE_NAMES, type Lang, type LanguagePair } from '../types/language';
 import { setPairSide } from '../utils/languagePair';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
@@ -14,10 +15,11 @@ export interface LiveControls {
   togglePause: () => void;
   swapLanguages: () => void;
   setLanguage: (side: keyof LanguagePair, lang: Lang) => void;
-  end: () => void;
+  endRecording: () => void;
 }
 
 export function useLiveControls(pair: LanguagePair): LiveControls {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const isPaused = useAppSelector((state) => selectPauseReason(state) !== null);
@@ -30,10 +32,16 @@ export function useLiveControls(pair: LanguagePair): LiveControls {
 
   function applyPair(nextPair: LanguagePair): void {
     device.playHaptic('selection');
+    device.announce(
+      t('live.languagesChanged', {
+        source: LANGUAGE_NAMES[nextPair.sourceLang],
+        target: LANGUAGE_NAMES[nextPair.targetLang],
+      }),
+    );
     void dispatch(changeLanguages(nextPair));
   }
 
-  function end(): void {
+  function endRecording(): void {
     device.playHaptic('success');
     void dispatch(endMeeting());
   }
@@ -44,6 +52,6 @@ export function useLiveControls(pair: LanguagePair): LiveControls {
     togglePause,
     swapLanguages: () => applyPair({ sourceLang: pair.targetLang, targetLang: pair.sourceLang }),
     setLanguage: (side, lang) => applyPair(setPairSide(pair, side, lang)),
-    end,
+    endRecording,
   };
 }

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { getErrorCode, type AppErrorCode } from '../services/api/errors';
 import type { MeetingSearchResult } from '../services/search/MeetingSearch';
 import { endSearch, searchMeetings } from '../store/search/thunks';
 import { useAppDispatch } from './useAppStore';
@@ -12,14 +11,14 @@ interface SearchState {
   query: string;
   results: MeetingSearchResult[];
   isComplete: boolean;
-  errorCode: AppErrorCode | null;
+  hasFailed: boolean;
 }
 
-export interface MeetingSearch extends SearchState {
+interface MeetingSearch extends SearchState {
   retry: () => void;
 }
 
-const INITIAL_STATE: SearchState = { query: '', results: [], isComplete: false, errorCode: null };
+const INITIAL_STATE: SearchState = { query: '', results: [], isComplete: false, hasFailed: false };
 
 /** Searches as `query` changes, and again each time `isActive` turns true. */
 export function useMeetingSearch(query: string, isActive: boolean): MeetingSearch {
@@ -45,7 +44,7 @@ export function useMeetingSearch(query: string, isActive: boolean): MeetingSearc
     const timer = setTimeout(() => {
       dispatch(searchMeetings(query, controller.signal, showProgress))
         .then((results) => updateSearch({ results, isComplete: true }))
-        .catch((error: unknown) => updateSearch({ errorCode: getErrorCode(error) }));
+        .catch(() => updateSearch({ hasFailed: true }));
     }, DEBOUNCE_MS);
     return () => {
       clearTimeout(timer);

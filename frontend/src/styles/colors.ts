@@ -19,6 +19,8 @@ export const lightColors = {
   success: '#047857',
   /** The ground of a search match. */
   highlight: '#FDE68A',
+  /** The ground of selected text. */
+  selection: 'rgba(45, 166, 160, 0.35)',
   ripple: 'rgba(14, 23, 38, 0.1)',
   scrim: 'rgba(14, 23, 38, 0.5)',
 };
@@ -45,6 +47,7 @@ export const darkColors: Colors = {
   warningTint: '#451A03',
   success: '#34D399',
   highlight: '#78530F',
+  selection: 'rgba(45, 166, 160, 0.35)',
   ripple: 'rgba(241, 245, 249, 0.12)',
   scrim: 'rgba(2, 6, 16, 0.7)',
 };

@@ -15,8 +15,9 @@ import { Touchable } from './Touchable';
 interface BannerProps {
   tone: Tone;
   icon: IconName;
-  /** Announced to screen readers whenever it changes. */
   message: string;
+  /** Spoken by screen readers whenever it changes. The default is `message`. */
+  announcement?: string;
   /** A short value at the end, such as a timer. It is not announced. */
   detail?: string;
   action?: { label: string; onPress: () => void };
@@ -30,6 +31,7 @@ export function Banner({
   tone,
   icon,
   message,
+  announcement = message,
   detail,
   action,
   onDismiss,
@@ -47,7 +49,7 @@ export function Banner({
     color: content,
     maxFontSizeMultiplier: maxFontScale,
   } as const;
-  useAnnouncement(message);
+  useAnnouncement(announcement);
 
   return (
     <View
@@ -106,7 +108,9 @@ const createStyles = ({ radii, spacing, touchTarget }: Theme) => {
     body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: linePadding },
     action: {
+      minWidth: touchTarget,
       minHeight: touchTarget,
+      alignItems: 'center',
       justifyContent: 'center',
       marginLeft: 'auto',
       marginRight: -spacing.sm,

@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'danger' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'danger' | 'text';
 
 export interface ButtonProps {
   label: string;

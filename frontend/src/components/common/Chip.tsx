@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useLanguageTag } from '../../hooks/useLanguageTag';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
 import type { Lang } from '../../types/language';
@@ -14,6 +15,7 @@ interface ChipProps {
   /** Makes the chip a button, with a full-height touch target around the pill. */
   onPress?: () => void;
   isSelected?: boolean;
+  /** Replaces `label` for screen readers, in the interface's language. */
   accessibilityLabel?: string;
 }
 
@@ -23,9 +25,10 @@ export function Chip({
   icon,
   onPress,
   isSelected,
-  accessibilityLabel = label,
+  accessibilityLabel,
 }: ChipProps): ReactNode {
   const styles = useStyles(createStyles);
+  const languageTag = useLanguageTag(accessibilityLabel === undefined ? lang : undefined);
   const contentColor = isSelected ? 'onPrimary' : 'primary';
   const pill = (
     <View style={[styles.pill, onPress && styles.pressablePill, isSelected && styles.selected]}>
@@ -46,7 +49,8 @@ export function Chip({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
+      accessibilityLanguage={languageTag}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}

@@ -53,6 +53,7 @@ export function OptionSheet<Value extends string>({
               key={value}
               role={isChoice ? 'radio' : 'button'}
               aria-label={label}
+              lang={lang}
               aria-checked={isChoice ? isSelected : undefined}
               accessibilityHint={description}
               onPress={() => {

@@ -1,9 +1,10 @@
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../styles/useTheme';
 import { AppText, type AppTextProps } from './AppText';
+import { TextGroup } from './TextGroup';
 
 /** The title of a dialog or a sheet. It takes the screen reader's focus once the overlay is in. */
 export function OverlayHeading(textProps: AppTextProps): ReactNode {
@@ -19,8 +20,8 @@ export function OverlayHeading(textProps: AppTextProps): ReactNode {
   }, [device, durations.slow]);
 
   return (
-    <View ref={headingRef} accessible role="heading">
+    <TextGroup ref={headingRef} role="heading">
       <AppText variant="title" {...textProps} />
-    </View>
+    </TextGroup>
   );
 }

@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
+import { useLanguageTag } from '../../hooks/useLanguageTag';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
 import type { Lang } from '../../types/language';
 import { AppText } from './AppText';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   lang?: Lang;
@@ -23,6 +31,9 @@ interface SegmentedControlProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** VoiceOver ignores the roles "tablist" and "tab", and knows tabs only inside a "tabbar". */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -32,11 +43,13 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles(createStyles);
+  const languageTag = useLanguageTag();
   const isTabList = optionRole === 'tab';
 
   return (
     <View
-      role={isTabList ? 'tablist' : 'radiogroup'}
+      accessibilityRole={isTabList ? TAB_LIST_ROLE : 'radiogroup'}
+      collapsable={false}
       aria-label={accessibilityLabel}
       style={[styles.track, style]}
     >
@@ -47,6 +60,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role={optionRole}
             aria-label={option.accessibilityLabel ?? option.label}
+            accessibilityLanguage={languageTag}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(option.value)}

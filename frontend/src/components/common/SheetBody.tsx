@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedField } from '../../hooks/useScrollToFocusedField';
 import type { Theme } from '../../styles/theme';
 import { useStyles, useTheme } from '../../styles/useTheme';
 
@@ -33,6 +34,7 @@ export function SheetBody({ children, footer }: SheetBodyProps): ReactNode {
   const [contentHeight, setContentHeight] = useState(0);
   const isPinned = !!footer && footerHeight <= maxPinnedHeight;
   const isScrollable = contentHeight > viewportHeight + 1;
+  useScrollToFocusedField(scrollViewRef, viewportHeight);
 
   const handleFooterLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     if (layout.height <= maxPinnedHeight) isFooterInViewRef.current = true;

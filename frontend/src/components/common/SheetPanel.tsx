@@ -40,8 +40,8 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
     onUpdate: ({ translationY }) => {
       dragOffset.set(Math.max(0, translationY));
     },
-    onDeactivate: ({ translationY, velocityY }) => {
-      const isClosing = translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY;
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
+      const isClosing = !canceled && (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY);
       if (isClosing) scheduleOnRN(onClose);
       // `onClose` may ask for confirmation and leave the sheet open, so the panel always returns.
       const returnDelayMs = isClosing ? durations.slow : 0;

@@ -1,6 +1,14 @@
 import { useState, type ComponentPropsWithRef, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
+import { useLanguageTag } from '../../hooks/useLanguageTag';
 import type { Theme } from '../../styles/theme';
 import { BRAND_FONTS, TEXT_VARIANTS } from '../../styles/typography';
 import { useStyles, useTheme } from '../../styles/useTheme';
@@ -37,6 +45,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
+  const languageTag = useLanguageTag();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -48,11 +57,13 @@ export function TextField({
         {icon && <Icon name={icon} color="textMuted" style={styles.icon} />}
         <TextInput
           aria-label={label}
+          accessibilityLanguage={languageTag}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}
-          selectionColor={colors.accent}
+          // Android paints this colour behind the text as it is; iOS derives its own tint.
+          selectionColor={Platform.OS === 'android' ? colors.selection : colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
           onFocus={(event) => {

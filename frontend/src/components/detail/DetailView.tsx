@@ -6,7 +6,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useOpenTranscript } from '../../hooks/useOpenTranscript';
 import { useSummaryLang } from '../../hooks/useSummaryLang';
 import { useTranscriptNavigation } from '../../hooks/useTranscriptNavigation';
-import type { RootStackParamList } from '../../navigation/types';
+import type { MeetingDetailParams } from '../../navigation/types';
 import { selectTranscriptStatus } from '../../store/transcripts/selectors';
 import type { Theme } from '../../styles/theme';
 import { useStyles } from '../../styles/useTheme';
@@ -22,12 +22,11 @@ import { SearchHeader } from './SearchHeader';
 import { TabPanel } from './TabPanel';
 import { TranscriptTab } from './TranscriptTab';
 
-type DetailParams = RootStackParamList['MeetingDetail'];
-type Tab = NonNullable<DetailParams['initialTab']>;
+type Tab = NonNullable<MeetingDetailParams['initialTab']>;
 
 interface DetailViewProps {
   meeting: Meeting;
-  params: DetailParams;
+  params: MeetingDetailParams;
   onBack: () => void;
 }
 

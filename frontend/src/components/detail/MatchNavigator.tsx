@@ -28,7 +28,7 @@ export function MatchNavigator({
     : t('detail.search.noMatches');
   useAnnouncement(label);
 
-  function move(step: 1 | -1): void {
+  function moveToMatch(step: 1 | -1): void {
     Keyboard.dismiss();
     onMove(step);
   }
@@ -49,14 +49,14 @@ export function MatchNavigator({
         variant="plain"
         accessibilityLabel={t('detail.search.previous')}
         isDisabled={!hasMatches}
-        onPress={() => move(-1)}
+        onPress={() => moveToMatch(-1)}
       />
       <IconButton
         icon="chevron-down"
         variant="plain"
         accessibilityLabel={t('detail.search.next')}
         isDisabled={!hasMatches}
-        onPress={() => move(1)}
+        onPress={() => moveToMatch(1)}
       />
     </View>
   );

@@ -1,15 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useCommand } from '../../hooks/useCommand';
-import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
-import { DiscardDialog } from '../common/DiscardDialog';
 import { FormField } from '../common/FormField';
-import { InlineMessage } from '../common/InlineMessage';
+import { FormSheet } from '../common/FormSheet';
 
 interface TextEditSheetProps {
   title: string;
@@ -34,53 +30,44 @@ export function TextEditSheet({
   onSave,
   onClose,
 }: TextEditSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { run, isRunning, errorMessage } = useCommand();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, handleSubmit, getValues } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     defaultValues: { text: initialText },
     resolver: zodResolver(z.object({ text: schema })),
   });
 
-  const save = handleSubmit(({ text }) =>
+  const submitForm = handleSubmit(({ text }) =>
     run(async () => {
       if (text !== initialText) await onSave(text);
       onClose();
     }),
   );
 
-  function requestClose(): void {
-    if (getValues('text') === initialText) onClose();
-    else setIsConfirmingDiscard(true);
-  }
-
   return (
-    <>
-      <BottomSheet
-        isVisible
-        title={title}
-        onClose={requestClose}
-        footer={<Button label={t('common.save')} isLoading={isRunning} onPress={save} />}
-      >
-        <FormField
-          control={control}
-          name="text"
-          label={label}
-          hint={hint}
-          autoFocus
-          multiline={isMultiline}
-          selectTextOnFocus={!isMultiline}
-          enterKeyHint="done"
-          submitBehavior="submit"
-          onSubmitEditing={() => save()}
-        />
-        {errorMessage && <InlineMessage message={errorMessage} />}
-      </BottomSheet>
-      <DiscardDialog
-        isVisible={isConfirmingDiscard}
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirmingDiscard(false)}
+    <FormSheet
+      title={title}
+      isDirty={isDirty}
+      isSaving={isRunning}
+      error={errorMessage}
+      onSave={submitForm}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="text"
+        label={label}
+        hint={hint}
+        autoFocus
+        multiline={isMultiline}
+        selectTextOnFocus={!isMultiline}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={() => void submitForm()}
       />
-    </>
+    </FormSheet>
   );
 }

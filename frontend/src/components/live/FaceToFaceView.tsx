@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { LiveControls } from '../../hooks/useLiveControls';
 import { useLiveSegments } from '../../hooks/useLiveSegments';
+import type { RootScreenProps } from '../../navigation/types';
 import { selectReaderLang } from '../../store/profile/selectors';
 import { setFaceToFaceOpen } from '../../store/transcripts/thunks';
 import type { Theme } from '../../styles/theme';
@@ -31,6 +33,7 @@ export function FaceToFaceView({ meeting, controls, onClose }: FaceToFaceViewPro
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation<RootScreenProps<'Live'>['navigation']>();
   const readerLang = useAppSelector(selectReaderLang);
   const segments = useLiveSegments(meeting.id);
   const { sourceLang, targetLang, gaps } = meeting;
@@ -39,6 +42,11 @@ export function FaceToFaceView({ meeting, controls, onClose }: FaceToFaceViewPro
     readerLang === targetLang ? [targetLang, sourceLang] : [sourceLang, targetLang];
 
   useBackButton(onClose);
+  // On iOS, a swipe from the edge by either reader would otherwise leave the meeting's screen.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: undefined });
+  }, [navigation]);
   useEffect(() => {
     dispatch(setFaceToFaceOpen(true));
     return () => void dispatch(setFaceToFaceOpen(false));

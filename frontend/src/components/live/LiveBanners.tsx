@@ -87,6 +87,8 @@ export function LiveBanners({ isMicrophoneDenied }: { isMicrophoneDenied: boolea
           message={t('live.banner.audioDropped', {
             duration: formatDuration(droppedAudioSec, lang),
           })}
+          // The duration grows for as long as the outage lasts.
+          announcement={t('live.banner.audioDroppedAnnouncement')}
           onDismiss={() => dispatch(droppedAudioNoticeDismissed())}
         />
       )}

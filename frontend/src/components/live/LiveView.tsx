@@ -55,7 +55,7 @@ export function LiveView({ meeting, onLeave }: LiveViewProps): ReactNode {
         <RecordingBar
           isPaused={controls.isPaused}
           onTogglePause={controls.togglePause}
-          onEnd={controls.end}
+          onEnd={controls.endRecording}
         />
       </BottomBar>
     </Screen>

@@ -59,6 +59,7 @@ export function MeetingList({
         // With the default, a new meeting is inserted above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       <DeleteMeetingDialog meeting={meetingToDelete} onClose={() => setMeetingToDelete(null)} />

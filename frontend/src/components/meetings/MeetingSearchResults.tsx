@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMeetingSearch } from '../../hooks/useMeetingSearch';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { StatusView } from '../common/StatusView';
 import { ListHeading } from './ListHeading';
 import { SearchResultCard, type SearchResultCardProps } from './SearchResultCard';
@@ -19,17 +18,17 @@ export function MeetingSearchResults({ query, onOpen }: MeetingSearchResultsProp
   const { t } = useTranslation();
   // A meeting that was opened from the results may have been edited or deleted.
   const search = useMeetingSearch(query, useIsFocused());
-  const { results, isComplete, errorCode } = search;
+  const { results, isComplete, hasFailed } = search;
   const resultCount = t('meetings.search.meetingCount', { count: results.length });
   useAnnouncement(isComplete ? resultCount : null);
 
-  if (errorCode) {
+  if (hasFailed) {
     return (
       <StatusView
         icon="alert-circle-outline"
         tone="error"
         title={t('meetings.search.failedTitle')}
-        message={getErrorMessage(errorCode)}
+        message={t('meetings.search.failedMessage')}
         action={{ label: t('common.retry'), icon: 'refresh', onPress: search.retry }}
       />
     );

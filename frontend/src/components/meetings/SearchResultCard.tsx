@@ -37,7 +37,7 @@ export const SearchResultCard = memo(function SearchResultCard({
 
   const openMatch = (match: SearchMatch | undefined): void => {
     if (!match) onOpen({ meetingId });
-    else if (match.field === 'summary') onOpen({ meetingId, initialTab: 'summary' });
+    else if (match.field === 'summary') onOpen({ meetingId, initialTab: 'summary', query });
     else {
       const segmentIndex = match.segmentIndex ?? undefined;
       onOpen({ meetingId, initialTab: 'transcript', segmentIndex, query });

@@ -7,6 +7,7 @@ import { useStyles } from '../../styles/useTheme';
 import type { PlanOffer } from '../../types/services';
 import { AppText } from '../common/AppText';
 import { Spinner } from '../common/Spinner';
+import { TextGroup } from '../common/TextGroup';
 
 /** `offer` is null while the store is asked for the price. */
 export function OfferCard({ offer }: { offer: PlanOffer | null }): ReactNode {
@@ -14,7 +15,7 @@ export function OfferCard({ offer }: { offer: PlanOffer | null }): ReactNode {
   const styles = useStyles(createStyles);
 
   return (
-    <View accessible style={styles.card}>
+    <TextGroup style={styles.card}>
       <View style={styles.row}>
         <AppText weight="semibold">{t('paywall.planName')}</AppText>
         {offer ? (
@@ -31,7 +32,7 @@ export function OfferCard({ offer }: { offer: PlanOffer | null }): ReactNode {
       <AppText variant="label" color="textSecondary">
         {t(offer ? 'paywall.renewal' : 'paywall.loadingPrice')}
       </AppText>
-    </View>
+    </TextGroup>
   );
 }
 

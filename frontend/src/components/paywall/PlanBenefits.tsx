@@ -9,6 +9,7 @@ import { useStyles } from '../../styles/useTheme';
 import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
+import { TextGroup } from '../common/TextGroup';
 
 const MEETING_HOURS = MAX_DURATION_SEC / 3600;
 
@@ -58,7 +59,7 @@ interface BenefitProps {
 function Benefit({ icon, title, detail }: BenefitProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
-    <View accessible style={styles.benefit}>
+    <TextGroup style={styles.benefit}>
       <IconTile icon={icon} />
       <View style={styles.texts}>
         <AppText weight="semibold">{title}</AppText>
@@ -66,7 +67,7 @@ function Benefit({ icon, title, detail }: BenefitProps): ReactNode {
           {detail}
         </AppText>
       </View>
-    </View>
+    </TextGroup>
   );
 }
 

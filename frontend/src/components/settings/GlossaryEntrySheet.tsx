@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,11 +10,8 @@ import { LANGS, LANGUAGE_NAMES } from '../../types/language';
 import type { GlossaryEntry } from '../../types/profile';
 import { glossaryEntrySchema } from '../../utils/validation';
 import { AppText } from '../common/AppText';
-import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
-import { DiscardDialog } from '../common/DiscardDialog';
 import { FormField } from '../common/FormField';
-import { InlineMessage } from '../common/InlineMessage';
+import { FormSheet } from '../common/FormSheet';
 
 interface GlossaryEntrySheetProps {
   /** Null adds a new entry. */
@@ -27,7 +24,6 @@ export function GlossaryEntrySheet({ entry, onClose }: GlossaryEntrySheetProps):
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { run, isRunning, errorCode, errorMessage, clearError } = useCommand();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {
     control,
     handleSubmit,
@@ -55,43 +51,33 @@ export function GlossaryEntrySheet({ entry, onClose }: GlossaryEntrySheetProps):
   } as const;
 
   return (
-    <>
-      <BottomSheet
-        isVisible
-        title={t(entry ? 'settings.glossary.editTitle' : 'settings.glossary.newTitle')}
-        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-        footer={
-          <>
-            {errorMessage && !isTermError && <InlineMessage message={errorMessage} />}
-            <Button label={t('common.save')} isLoading={isRunning} onPress={submitForm} />
-          </>
-        }
-      >
+    <FormSheet
+      title={t(entry ? 'settings.glossary.editTitle' : 'settings.glossary.newTitle')}
+      isDirty={isDirty}
+      isSaving={isRunning}
+      error={isTermError ? null : errorMessage}
+      onSave={submitForm}
+      onClose={onClose}
+    >
+      <FormField
+        {...sharedFieldProps}
+        name="term"
+        label={t('settings.glossary.term')}
+        autoFocus={!entry}
+        error={isTermError ? errorMessage : null}
+        onChangeText={clearError}
+      />
+      <AppText role="heading" weight="semibold">
+        {t('settings.glossary.translations')}
+      </AppText>
+      {LANGS.map((lang) => (
         <FormField
           {...sharedFieldProps}
-          name="term"
-          label={t('settings.glossary.term')}
-          autoFocus={!entry}
-          error={isTermError ? errorMessage : null}
-          onChangeText={clearError}
+          key={lang}
+          name={`translations.${lang}`}
+          label={LANGUAGE_NAMES[lang]}
         />
-        <AppText role="heading" weight="semibold">
-          {t('settings.glossary.translations')}
-        </AppText>
-        {LANGS.map((lang) => (
-          <FormField
-            {...sharedFieldProps}
-            key={lang}
-            name={`translations.${lang}`}
-            label={LANGUAGE_NAMES[lang]}
-          />
-        ))}
-      </BottomSheet>
-      <DiscardDialog
-        isVisible={isConfirmingDiscard}
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirmingDiscard(false)}
-      />
-    </>
+      ))}
+    </FormSheet>
   );
 }

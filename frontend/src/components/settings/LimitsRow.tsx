@@ -14,6 +14,7 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Spinner } from '../common/Spinner';
+import { TextGroup } from '../common/TextGroup';
 import { SettingsRow } from './SettingsRow';
 
 export function LimitsRow(): ReactNode {
@@ -64,12 +65,12 @@ function LimitList(): ReactNode {
       {[...appLimits, ...serverLimits].map(([key, value], index) => (
         <Fragment key={key}>
           {index > 0 && <Divider bold />}
-          <View accessible style={styles.limit}>
+          <TextGroup style={styles.limit}>
             <AppText color="textSecondary" style={styles.name}>
               {t(`settings.limits.${key}`)}
             </AppText>
             <AppText weight="semibold">{value}</AppText>
-          </View>
+          </TextGroup>
         </Fragment>
       ))}
       {!limits && !hasFailed && <Spinner />}

@@ -6,7 +6,7 @@ import { findMatchRanges } from '../../services/search/matching';
 import type { Theme } from '../../styles/theme';
 import { TEXT_VARIANTS } from '../../styles/typography';
 import { useStyles } from '../../styles/useTheme';
-import { LANGUAGE_TAGS, type Lang } from '../../types/language';
+import type { Lang } from '../../types/language';
 import type { ActionItem } from '../../types/summary';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -68,7 +68,7 @@ export function ActionItemsCard({
             role="checkbox"
             aria-checked={isCompleted}
             aria-label={labelParts.filter(Boolean).join(', ')}
-            accessibilityLanguage={LANGUAGE_TAGS[lang]}
+            lang={lang}
             onPress={() => onToggle(id)}
             style={styles.item}
           >

@@ -45,7 +45,11 @@ export function SummaryContent({
   }
 
   return (
-    <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <UpdateSummaryBanner meetingId={meeting.id} />
       {isIncomplete && (
         <Banner

@@ -21,9 +21,6 @@ interface SummaryStatusProps {
   view: Exclude<SummaryView, { kind: 'ready' }>;
 }
 
-/** Failures that the user can act on. All others read as the service not answering. */
-const EXPLAINED_FAILURES: AppErrorCode[] = ['summary_limit', 'translate_limit', 'storage_failed'];
-
 /** A short backlog is the last sentence of an ordinary meeting, and not worth a state of its own. */
 const MIN_SHOWN_BACKLOG_SEC = 10;
 
@@ -52,6 +49,13 @@ export function SummaryStatus({ meetingId, lang, view }: SummaryStatusProps): Re
     };
   }
 
+  /** A failure that the user cannot act on reads as the service not answering. */
+  function getFailureReason(code: AppErrorCode): string {
+    if (code === 'summary_limit' || code === 'translate_limit') return getErrorMessage(code);
+    if (code === 'storage_failed') return t('detail.summary.storageFailedMessage');
+    return t('detail.summary.failedMessage');
+  }
+
   function getStatus(): Status {
     switch (view.kind) {
       case 'generating':
@@ -68,22 +72,18 @@ export function SummaryStatus({ meetingId, lang, view }: SummaryStatusProps): Re
           title: t('detail.summary.waitingTitle'),
           message: t('detail.summary.waitingMessage'),
         };
-      case 'failed': {
-        const reason = EXPLAINED_FAILURES.includes(view.code)
-          ? getErrorMessage(view.code)
-          : t('detail.summary.failedMessage');
+      case 'failed':
         return {
           icon: 'cloud-offline-outline',
           tone: 'error',
           title: t('detail.summary.failedTitle'),
-          message: `${reason} ${t('detail.summary.transcriptIsSafe')}`,
+          message: t('detail.summary.transcriptIsSafe', { reason: getFailureReason(view.code) }),
           action: {
             label: t('common.retry'),
             icon: 'refresh',
             onPress: () => dispatch(retrySummary(meetingId)),
           },
         };
-      }
       case 'nothingToSummarise':
         return {
           icon: 'chatbubble-ellipses-outline',

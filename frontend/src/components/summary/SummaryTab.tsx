@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { SummaryLangChoice } from '../../hooks/useSummaryLang';
 import { selectSummaryView } from '../../store/summaries/selectors';
@@ -29,6 +30,9 @@ export function SummaryTab({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const view = useAppSelector((state) => selectSummaryView(state, meeting.id, lang));
+  const [wasPending, setWasPending] = useState(false);
+  if (view.kind !== 'ready' && !wasPending) setWasPending(true);
+  useAnnouncement(wasPending && view.kind === 'ready' ? t('detail.summary.ready') : null);
 
   return (
     <>
@@ -37,6 +41,7 @@ export function SummaryTab({
           horizontal
           aria-label={t('detail.summary.language')}
           alwaysBounceHorizontal={false}
+          keyboardShouldPersistTaps="handled"
           scrollsToTop={false}
           showsHorizontalScrollIndicator={false}
           style={styles.chipBar}

@@ -7,6 +7,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { getErrorCode } from '../../services/api/errors';
+import { ignoreReportedError } from '../../store/ignoreReportedError';
 import { selectSegments } from '../../store/transcripts/selectors';
 import { toggleBookmark } from '../../store/transcripts/thunks';
 import type { Theme } from '../../styles/theme';
@@ -62,7 +63,8 @@ export function LineActionsSheet({
     if (action === 'copyOriginal') await copyText(segment.originalText);
     else if (action === 'copyTranslation') await copyText(segment.translatedText);
     else if (action === 'correct') onCorrect?.(segment);
-    else await dispatch(toggleBookmark({ meetingId, index: segmentIndex }));
+    else
+      await dispatch(toggleBookmark({ meetingId, index: segmentIndex })).catch(ignoreReportedError);
   };
 
   return (

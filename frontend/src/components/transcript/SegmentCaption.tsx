@@ -8,6 +8,7 @@ import type { Segment } from '../../types/meeting';
 import { formatClock } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { TextGroup } from '../common/TextGroup';
 
 interface SegmentCaptionProps {
   segment: Segment;
@@ -28,9 +29,9 @@ export function SegmentCaption({ segment, color }: SegmentCaptionProps): ReactNo
         {segment.originalText === '' ? time : `${time} · ${language}`}
       </AppText>
       {segment.isBookmarked && (
-        <View accessible role="img" aria-label={t('detail.transcript.bookmarked')}>
+        <TextGroup role="img" aria-label={t('detail.transcript.bookmarked')}>
           <Icon name="bookmark" size={13} color="primary" />
-        </View>
+        </TextGroup>
       )}
     </View>
   );

@@ -60,6 +60,7 @@ export function TranscriptList({
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
+      keyboardShouldPersistTaps="handled"
       style={styles.list}
     />
   );

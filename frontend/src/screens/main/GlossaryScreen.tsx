@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
+import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { InlineMessage } from '../../components/common/InlineMessage';
@@ -13,7 +14,6 @@ import { StatusView } from '../../components/common/StatusView';
 import { DeleteTermDialog } from '../../components/settings/DeleteTermDialog';
 import { GlossaryEntryCard } from '../../components/settings/GlossaryEntryCard';
 import { GlossaryEntrySheet } from '../../components/settings/GlossaryEntrySheet';
-import { BottomBar } from '../../components/common/BottomBar';
 import { MAX_GLOSSARY_ENTRIES } from '../../config/limits';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { getErrorMessage } from '../../i18n/errorMessages';

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -81,7 +82,7 @@ export function NewMeetingScreen({ navigation }: RootScreenProps<'NewMeeting'>):
     if (getValues('title').trim() === '') navigation.goBack();
     else setIsConfirmingDiscard(true);
   };
-  useBackButton(requestClose);
+  useBackButton(requestClose, useIsFocused());
 
   return (
     <>

@@ -44,14 +44,21 @@ it('mounts only the rows near the latest line', async () => {
   expect(screen.getAllByTestId(/^segment-/).length).toBeLessThan(30);
 });
 
-it('renders one row for a new partial, and one for its update', async () => {
+it('renders one row for a new partial', async () => {
   const { services } = await openLongMeeting();
   jest.mocked(SegmentCaption).mockClear();
 
   await act(async () => services.microphone.emitSpeech(0.5));
   expect(getRenderedIndexes()).toEqual([SEGMENT_COUNT]);
+});
+
+it('renders one row when a partial is updated', async () => {
+  const { services } = await openLongMeeting();
   await act(async () => services.microphone.emitSpeech(0.5));
-  expect(getRenderedIndexes()).toEqual([SEGMENT_COUNT, SEGMENT_COUNT]);
+  jest.mocked(SegmentCaption).mockClear();
+
+  await act(async () => services.microphone.emitSpeech(0.5));
+  expect(getRenderedIndexes()).toEqual([SEGMENT_COUNT]);
 });
 
 it('renders no row when the timer advances', async () => {

@@ -29,6 +29,25 @@ describe('controls', () => {
     expect(screen.getByRole('button', { name: 'To English' })).toBeOnTheScreen();
   });
 
+  it('announces the new pair after a swap', async () => {
+    const { services } = await openRecordingMeeting();
+    await pressButton('Swap languages');
+    expect(services.device.announcements).toContain('Translating from Tiếng Việt to English');
+  });
+
+  it("tags a picker's option with its own language", async () => {
+    await openRecordingMeeting();
+    await pressButton('To Tiếng Việt');
+    const option = await screen.findByRole('radio', { name: '中文' });
+    expect(option).toHaveProp('accessibilityLanguage', 'zh-Hans');
+  });
+
+  it("tags a button with the interface's language", async () => {
+    await openMeeting({ status: 'paused' }, { readerLang: 'vi' });
+    const button = await screen.findByRole('button', { name: 'Đổi chiều dịch' });
+    expect(button).toHaveProp('accessibilityLanguage', 'vi');
+  });
+
   it('changes one side from its picker', async () => {
     const { store } = await openRecordingMeeting();
     await pressButton('To Tiếng Việt');
@@ -119,6 +138,17 @@ describe('banners', () => {
     await act(async () => services.recordingSession.emit('interruptionBegan'));
     await act(async () => services.recordingSession.emit('interruptionEnded'));
     expect(screen.getByText('Your call has ended. Tap Resume to carry on')).toBeOnTheScreen();
+  });
+
+  it('announces dropped audio once while the loss grows', async () => {
+    const { services } = await openRecordingMeeting();
+    await act(async () => services.network.setOnline(false));
+    await act(async () => services.microphone.emitSilence(310));
+    await act(async () => services.microphone.emitSilence(20));
+    const announcements = services.device.announcements.filter((text) =>
+      /buffer (is|was) full/.test(text),
+    );
+    expect(announcements).toHaveLength(1);
   });
 
   it('says when the sign-in has expired', async () => {

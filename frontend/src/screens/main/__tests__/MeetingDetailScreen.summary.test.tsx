@@ -72,6 +72,19 @@ describe('states', () => {
     expect(await screen.findByText('Unit price')).toBeOnTheScreen();
   });
 
+  it('announces a summary that arrives', async () => {
+    const { services } = await openMeeting({ status: 'summaryFailed' });
+    await pressButton('Retry');
+    await screen.findByText('Unit price');
+    expect(services.device.announcements).toContain('The summary is ready');
+  });
+
+  it('does not announce a stored summary', async () => {
+    const { services } = await openMeeting();
+    await screen.findByText('Unit price');
+    expect(services.device.announcements).not.toContain('The summary is ready');
+  });
+
   it('shows how much audio waits for transcription', async () => {
     const { services } = await openRecordingMeeting();
     await act(async () => {

@@ -2,10 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SCRIPT_LINES } from '../../../../dev/fakeServer/script';
 import { createSampleMeeting } from '../../../../test/createSampleMeeting';
-import { pressButton } from '../../../../test/interactions';
+import { pressButton, selectTab } from '../../../../test/interactions';
 import { renderSignedInApp } from '../../../../test/renderApp';
 import { lightColors } from '../../../styles/colors';
-import { openLineActions, openMeeting, selectTab } from './meetingScreenUtils';
+import { openLineActions, openMeeting } from './meetingScreenUtils';
 
 const FOCUSED_STYLE = { backgroundColor: lightColors.chip };
 const CORRECTION = 'Can you hold the price at 6,000 units?';

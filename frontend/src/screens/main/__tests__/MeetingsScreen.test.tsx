@@ -155,6 +155,22 @@ describe('search', () => {
     );
   });
 
+  it('keeps the query when a summary match is opened', async () => {
+    await renderMeeting();
+    await searchFor('price holds');
+    await pressButton(/^Summary/);
+    expect(await screen.findByDisplayValue('price holds')).toHaveAccessibleName(
+      'Search this meeting',
+    );
+  });
+
+  it('says that the meetings could not be read', async () => {
+    const { services } = await renderMeeting();
+    services.keyValueStore.isUnreadable = true;
+    await searchFor('deposit');
+    expect(await screen.findByText(/meetings on this phone couldn’t be read/)).toBeOnTheScreen();
+  });
+
   it('says when nothing matches', async () => {
     await renderMeeting();
     await searchFor('warranty');

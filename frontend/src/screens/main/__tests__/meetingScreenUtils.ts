@@ -11,10 +11,6 @@ import type { UserProfile } from '../../../types/profile';
 
 export const TITLE = 'Packaging supplier call';
 
-export async function selectTab(name: string) {
-  await fireEvent.press(await screen.findByRole('tab', { name }));
-}
-
 export async function openLineActions(text: string) {
   await fireEvent(await screen.findByText(text), 'longPress');
 }
