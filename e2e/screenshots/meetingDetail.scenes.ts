@@ -4,8 +4,8 @@ import {
 } from '../../frontend/test/createSampleMeeting';
 import type { AccountSeed } from '../../frontend/test/seedAccount';
 import { defineScenes, type SceneContext } from './defineScenes';
+import { longPressLine, openLive, waitForText } from './meetingActions';
 
-const LONG_PRESS_MS = 900;
 const LONG_TITLE =
   'Packaging supplier call about the spring order, samples and delivery before Tết';
 
@@ -40,7 +40,7 @@ async function openRename(context: SceneContext): Promise<void> {
 
 async function openLineActions(context: SceneContext): Promise<void> {
   await openTranscript(context);
-  await context.page.getByTestId('segment-1').click({ delay: LONG_PRESS_MS });
+  await longPressLine(context, 1);
 }
 
 async function openCorrection(context: SceneContext): Promise<void> {
@@ -66,8 +66,7 @@ async function endWithBacklog(
   interrupt: Parameters<SceneContext['control']>[0],
 ): Promise<void> {
   const { page, t, control, pressButton } = context;
-  await page.getByText('Packaging supplier call').click();
-  await page.getByRole('timer').waitFor();
+  await openLive(context);
   await pressButton(t('live.resume'));
   await page.getByText(t('live.status.connected')).waitFor();
   await control(interrupt);
@@ -124,11 +123,53 @@ defineScenes({
       await context.page.getByText(context.t('detail.summary.failedTitle')).waitFor();
     },
   },
+  'detail-summary-not-in-language': {
+    seed: createSeed(),
+    // An updated summary is made in the reader's language only.
+    async act(context) {
+      const { page, t, pressButton } = context;
+      await saveCorrection(context);
+      await page.getByRole('tab', { name: t('detail.summaryTab') }).click();
+      await page.getByLabel(t('detail.summary.language')).getByRole('button').last().click();
+      await pressButton(t('detail.summary.update'));
+      await waitForText(context, t('detail.summary.notRequestedMessage'));
+    },
+  },
   'detail-nothing-to-summarise': {
     seed: createSeed({ status: 'ended', segmentCount: 0, durationSec: 20 }),
     act: openSummary,
   },
   'detail-transcript': { seed: createSeed(), act: openTranscript },
+  'detail-transcript-loading': {
+    seed: createSeed(),
+    async act(context) {
+      await waitForText(context, 'Packaging supplier call');
+      await context.control(({ keyValueStore }) => (keyValueStore.readDelayMs = 60_000));
+      await openTranscript(context);
+      await waitForText(context, context.t('detail.transcript.loading'));
+    },
+  },
+  'detail-transcript-unreadable': {
+    seed: createSeed(),
+    async act(context) {
+      await waitForText(context, 'Packaging supplier call');
+      await context.control(({ keyValueStore }) => (keyValueStore.isUnreadable = true));
+      await openTranscript(context);
+      await waitForText(context, context.t('detail.transcript.failedTitle'));
+    },
+  },
+  'detail-transcript-empty': {
+    seed: createSeed({ status: 'ended', segmentCount: 0, durationSec: 20 }),
+    act: openTranscript,
+  },
+  'detail-transcript-pending': {
+    seed: createSeed({ status: 'paused', segmentCount: 0, durationSec: 0 }),
+    async act(context) {
+      await endWithBacklog(context, ({ network }) => network.setOnline(false));
+      await context.page.getByRole('tab', { name: context.t('detail.transcriptTab') }).click();
+      await waitForText(context, context.t('detail.transcript.pendingTitle'));
+    },
+  },
   'detail-topic-line': {
     seed: createSeed(),
     async act(context) {
@@ -155,6 +196,15 @@ defineScenes({
     act: (context) => searchMeeting(context, 'invoice'),
   },
   'detail-line-actions': { seed: createSeed(), act: openLineActions },
+  'detail-line-action-failed': {
+    seed: createSeed(),
+    async act(context) {
+      await openLineActions(context);
+      await context.control(({ keyValueStore }) => (keyValueStore.isFull = true));
+      await context.pressButton(context.t('detail.line.bookmark'));
+      await waitForText(context, context.t('errors.codes.storage_failed'));
+    },
+  },
   'detail-correct-line': { seed: createSeed(), act: openCorrection },
   'detail-line-corrected': { seed: createSeed(), act: saveCorrection },
   'detail-menu': { seed: createSeed(), act: openMenu },

@@ -6,8 +6,7 @@ import {
 } from '../../frontend/test/createSampleMeeting';
 import type { AccountSeed } from '../../frontend/test/seedAccount';
 import { defineScenes, type SceneContext } from './defineScenes';
-
-const LONG_PRESS_MS = 900;
+import { longPressLine, openLive, waitForText } from './meetingActions';
 
 const FAULTY_SCRIPT: ScriptLine[] = [
   SCRIPT_LINES[1]!,
@@ -26,19 +25,10 @@ function createSeed(
   return { profile, meetings: [sample] };
 }
 
-async function openLive({ page }: SceneContext): Promise<void> {
-  await page.getByText('Packaging supplier call').click();
-  await page.getByRole('timer').waitFor();
-}
-
 async function resumeLive(context: SceneContext): Promise<void> {
   await openLive(context);
   await context.pressButton(context.t('live.resume'));
   await context.page.getByRole('button', { name: context.t('live.pause') }).waitFor();
-}
-
-async function waitForText({ page }: SceneContext, text: string): Promise<void> {
-  await page.getByText(text).last().waitFor();
 }
 
 /** A scene of a recording meeting, which waits for the text that `change` leads to. */
@@ -186,6 +176,14 @@ defineScenes({
     },
     (t) => t('live.banner.account_audio_limit'),
   ),
+  'live-session-expired': createRecordingScene(
+    ({ transport, microphone }) => {
+      transport.accounts.revokeTokens('demo@example.com');
+      transport.disconnectSockets(4401);
+      microphone.emitSilence(12);
+    },
+    (t) => t('live.banner.sessionExpired'),
+  ),
   'live-near-max-duration': {
     seed: createSeed({ segmentCount: 1315 }),
     act: resumeLive,
@@ -211,7 +209,7 @@ defineScenes({
     seed: createSeed(),
     async act(context) {
       await resumeLive(context);
-      await context.page.getByTestId('segment-3').click({ delay: LONG_PRESS_MS });
+      await longPressLine(context, 3);
       await waitForText(context, context.t('detail.line.copyOriginal'));
     },
   },
@@ -220,6 +218,15 @@ defineScenes({
     (t) => t('live.faceToFace.open'),
     createSeed({ segmentCount: 0 }),
   ),
+  'face-to-face-service-unavailable': {
+    seed: createSeed(),
+    async act(context) {
+      await resumeLive(context);
+      await context.pressButton(context.t('live.faceToFace.open'));
+      await context.control(({ transport }) => transport.refuseSockets(1013));
+      await waitForText(context, context.t('live.banner.serviceUnavailable'));
+    },
+  },
   'face-to-face-offline': {
     seed: createSeed({ script: FAULTY_SCRIPT }),
     prepare: ({ network }) => network.setOnline(false),

@@ -121,6 +121,15 @@ defineScenes({
   },
   'meetings-search': { seed: LIST, act: searchFor('deposit') },
   'meetings-search-no-results': { seed: LIST, act: searchFor('warranty') },
+  'meetings-search-failed': {
+    seed: LIST,
+    async act(context) {
+      await waitForList(context);
+      await context.control((services) => (services.keyValueStore.isUnreadable = true));
+      await searchFor('deposit')(context);
+      await context.page.getByText(context.t('meetings.search.failedTitle')).waitFor();
+    },
+  },
   'meetings-storage-notice': {
     seed: LIST,
     async act(context) {
