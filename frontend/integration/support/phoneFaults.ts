@@ -164,7 +164,8 @@ const killAppOnFullDisk: PhoneFault = async (phone, random) => {
   storage.isFull = true;
   phone.setOnline(true);
   await dropBetweenFinalAndAck(phone, random);
-  await dropAt(phone, { matches: ({ type }) => type === 'ack', isDelivered: true });
+  // Deletions work on a full disk, so a retry that deleted this audio would lose it.
+  await sleep(WRITE_RETRY_DELAY_MS);
   await restartAndResume(phone, random);
 };
 
