@@ -10,7 +10,7 @@ const PRIMARY_COLOR = '#187773';
 
 const MICROPHONE_USAGE = {
   en: 'Tolka uses the microphone to transcribe and translate your meeting. The audio is sent to outside services for processing.',
-  zh: 'Tolka 使用麦克风来转写和翻译您的会议。音频会发送至外部服务进行处理。',
+  zh: 'Tolka 使用麦克风来转写和翻译你的会议。音频会发送至外部服务进行处理。',
   vi: 'Tolka dùng micrô để chép lời và dịch cuộc họp của bạn. Âm thanh được gửi đến các dịch vụ bên ngoài để xử lý.',
 };
 

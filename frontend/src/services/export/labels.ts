@@ -20,16 +20,16 @@ export const EXPORT_LABELS: Record<Lang, ExportLabels> = {
   },
   zh: {
     actionItems: '待办事项',
-    noSummary: '本次会议没有摘要。',
-    notCaptured: '本次会议有部分内容未能记录：',
-    notTranscribed: '（这部分无法转写）',
+    noSummary: '本场会议没有摘要。',
+    notCaptured: '本场会议有部分内容未能录下：',
+    notTranscribed: '（这部分未能转写）',
     notTranslated: '（未翻译）',
   },
   vi: {
     actionItems: 'Việc cần làm',
     noSummary: 'Cuộc họp này không có bản tóm tắt.',
     notCaptured: 'Một phần cuộc họp không được ghi lại: ',
-    notTranscribed: '(Không thể chép lại đoạn này)',
+    notTranscribed: '(Không chép lời được đoạn này)',
     notTranslated: '(chưa dịch)',
   },
 };

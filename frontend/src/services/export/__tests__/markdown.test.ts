@@ -224,7 +224,7 @@ Action items
     const gaps = [{ startMs: 0, endMs: 30_000 }];
 
     expect(buildSummaryText({ ...content, meeting: { ...meeting, gaps }, lang: 'zh' })).toContain(
-      '本次会议有部分内容未能记录：00:00–00:30',
+      '本场会议有部分内容未能录下：00:00–00:30',
     );
   });
 });
