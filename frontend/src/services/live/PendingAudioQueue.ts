@@ -28,10 +28,6 @@ export class PendingAudioQueue {
     this.lastSeq = nextSeq - 1;
   }
 
-  get chunkCount(): number {
-    return this.chunks.length;
-  }
-
   get untranscribedCount(): number {
     return this.chunks.length - this.transcribedCount;
   }

@@ -139,7 +139,7 @@ describe('saving', () => {
     listener.saveFinal.mockRejectedValue(new Error('disk full'));
     await receive(FINAL, { type: 'ack', seq: 9 });
     await jest.advanceTimersByTimeAsync(60_000);
-    expect(queue.chunkCount).toBe(10);
+    expect(queue.countChunksAfter(-1)).toBe(10);
   });
 
   it('counts the ack once a retry has saved the final', async () => {
@@ -147,7 +147,7 @@ describe('saving', () => {
     listener.saveFinal.mockRejectedValueOnce(new Error('disk full'));
     await receive(FINAL, { type: 'ack', seq: 9 });
     await jest.advanceTimersByTimeAsync(2_000);
-    expect(queue.chunkCount).toBe(0);
+    expect(queue.countChunksAfter(-1)).toBe(0);
   });
 
   it('lets nothing replace a final', async () => {

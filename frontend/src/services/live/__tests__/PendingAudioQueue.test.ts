@@ -52,7 +52,7 @@ it('keeps transcribed chunks, but does not resend them', () => {
   queue.markTranscribed(2);
   queue.resetInFlight();
   expect(queue.takeSendableChunks().map(({ seq }) => seq)).toEqual([3, 4]);
-  expect(queue.chunkCount).toBe(5);
+  expect(queue.countChunksAfter(-1)).toBe(5);
 });
 
 it('drops transcribed audio first, without reporting a loss', () => {
@@ -88,7 +88,7 @@ it('acknowledges, drops or keeps each chunk exactly once, within both limits', (
           inFlightSeqs = [];
         }
         expect(inFlightSeqs.length).toBeLessThanOrEqual(600);
-        expect(queue.chunkCount).toBeLessThanOrEqual(3_000);
+        expect(queue.countChunksAfter(-1)).toBeLessThanOrEqual(3_000);
       }
       const keptSeqs = queue.getChunksAfter(-1, Infinity).map(({ seq }) => seq);
       const allSeqs = [...removedSeqs, ...keptSeqs].sort((a, b) => a - b);
