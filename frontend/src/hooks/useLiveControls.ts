@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../contexts/ServicesContext';
 import { selectPauseReason } from '../store/live/selectors';
 import { changeLanguages, endMeeting, pauseMeeting, resumeMeeting } from '../store/live/thunks';
-import { LANGUAGE_NAMES, type Lang, type LanguagePair } from '../types/language';
+import type { Lang, LanguagePair } from '../types/language';
 import { setPairSide } from '../utils/languagePair';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
@@ -34,8 +34,8 @@ export function useLiveControls(pair: LanguagePair): LiveControls {
     device.playHaptic('selection');
     device.announce(
       t('live.languagesChanged', {
-        source: LANGUAGE_NAMES[nextPair.sourceLang],
-        target: LANGUAGE_NAMES[nextPair.targetLang],
+        source: t(`common.languages.${nextPair.sourceLang}`),
+        target: t(`common.languages.${nextPair.targetLang}`),
       }),
     );
     void dispatch(changeLanguages(nextPair));

@@ -12,7 +12,7 @@ export type RootStackParamList = {
   SignUp: undefined;
   PasswordReset: { email: string };
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
-  NewMeeting: undefined;
+  NewMeeting: { isPlanNew: boolean } | undefined;
   Paywall: { returnsToNewMeeting: boolean };
   Glossary: undefined;
   Live: undefined;

@@ -11,6 +11,8 @@ export const lightColors = {
   border: '#E6ECF1',
   inputBorder: '#7F90A3',
   chip: '#E8F6F5',
+  /** The selected option of a segmented control. */
+  thumb: '#FFFFFF',
   error: '#B92534',
   onError: '#FFFFFF',
   errorTint: '#FEE2E2',
@@ -40,6 +42,7 @@ export const darkColors: Colors = {
   border: '#334155',
   inputBorder: '#7F90A3',
   chip: '#1E4A47',
+  thumb: '#435167',
   error: '#F87171',
   onError: '#0F172A',
   errorTint: '#450A0A',

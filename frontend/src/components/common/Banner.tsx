@@ -105,16 +105,22 @@ const createStyles = ({ radii, spacing, touchTarget }: Theme) => {
     },
     rounded: { borderRadius: radii.input },
     icon: { lineHeight, marginTop: linePadding },
-    body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-    message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: linePadding },
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'flex-start',
+      columnGap: spacing.md,
+    },
+    message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: linePadding },
     action: {
       minWidth: touchTarget,
       minHeight: touchTarget,
       alignItems: 'center',
-      justifyContent: 'center',
-      marginLeft: 'auto',
-      marginRight: -spacing.sm,
+      // The label lines up with the message when it wraps beneath it.
+      marginHorizontal: -spacing.sm,
       paddingHorizontal: spacing.sm,
+      paddingVertical: linePadding,
       borderRadius: radii.input,
     },
     // Be Vietnam Pro has no tabular figures.

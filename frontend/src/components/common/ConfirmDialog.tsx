@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -59,6 +59,7 @@ function Dialog({
   const styles = useStyles(createStyles);
   const { durations } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   return (
     <Animated.View
@@ -68,30 +69,37 @@ function Dialog({
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
       <View role="dialog" style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+        <ScrollView
+          ref={scrollViewRef}
+          alwaysBounceVertical={false}
+          onContentSizeChange={() => {
+            if (error) scrollViewRef.current?.scrollToEnd();
+          }}
+          contentContainerStyle={styles.body}
+        >
           <OverlayHeading variant="heading" weight="bold">
             {title}
           </OverlayHeading>
           {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
           {children}
           {error ? <Banner tone="error" icon="alert-circle-outline" message={error} /> : null}
-          <View style={styles.actions}>
-            <Button
-              variant="secondary"
-              label={cancelLabel ?? t('common.cancel')}
-              isDisabled={isBusy}
-              onPress={onCancel}
-              style={styles.action}
-            />
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              isLoading={isBusy}
-              onPress={onConfirm}
-              style={styles.action}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            isDisabled={isBusy}
+            onPress={onCancel}
+            style={styles.action}
+          />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            isLoading={isBusy}
+            onPress={onConfirm}
+            style={styles.action}
+          />
+        </View>
       </View>
     </Animated.View>
   );
@@ -108,13 +116,14 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       backgroundColor: colors.card,
       overflow: 'hidden',
     },
-    body: { gap: spacing.md, padding: spacing.xl },
+    body: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
     // Labels that do not fit side by side stack, with the confirming button on top.
     actions: {
       flexDirection: 'row',
       flexWrap: 'wrap-reverse',
       gap: spacing.md,
-      marginTop: spacing.md,
+      padding: spacing.xl,
+      paddingTop: spacing.md,
     },
     action: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
   });

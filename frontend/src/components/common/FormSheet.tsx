@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTheme } from '../../styles/useTheme';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { DiscardDialog } from './DiscardDialog';
@@ -13,6 +14,8 @@ interface FormSheetProps {
   isSaving: boolean;
   /** A failure that belongs to no field. */
   error: string | null;
+  /** Called once the sheet has slid in, which is when a field can take the focus. */
+  onOpened: () => void;
   onSave: () => void;
   onClose: () => void;
   children: ReactNode;
@@ -24,12 +27,20 @@ export function FormSheet({
   isDirty,
   isSaving,
   error,
+  onOpened,
   onSave,
   onClose,
   children,
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { durations } = useTheme();
+  const handleOpened = useEffectEvent(onOpened);
+
+  useEffect(() => {
+    const timer = setTimeout(() => handleOpened(), durations.normal);
+    return () => clearTimeout(timer);
+  }, [durations.normal]);
 
   return (
     <>

@@ -98,5 +98,5 @@ const createStyles = ({ colors, radii, shadows, spacing, touchTarget }: Theme) =
       paddingVertical: spacing.xs,
       borderRadius: radii.input - THUMB_INSET,
     },
-    selectedThumb: { backgroundColor: colors.card, boxShadow: shadows.raised },
+    selectedThumb: { backgroundColor: colors.thumb, boxShadow: shadows.raised },
   });

@@ -3,6 +3,7 @@ import {
   Platform,
   StyleSheet,
   TextInput,
+  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
@@ -30,6 +31,10 @@ export interface TextFieldProps extends Omit<ComponentPropsWithRef<typeof TextIn
   frameStyle?: StyleProp<ViewStyle>;
 }
 
+/** At a font scale of 1. */
+const MULTILINE_MIN_HEIGHT = 104;
+const MULTILINE_MAX_HEIGHT = 200;
+
 export function TextField({
   label,
   isLabelHidden = false,
@@ -45,6 +50,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const languageTag = useLanguageTag();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -77,7 +83,13 @@ export function TextField({
           style={[
             styles.input,
             icon && styles.inputAfterIcon,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [
+              styles.multiline,
+              {
+                minHeight: MULTILINE_MIN_HEIGHT * fontScale,
+                maxHeight: MULTILINE_MAX_HEIGHT * fontScale,
+              },
+            ],
           ]}
         />
         {accessory}
@@ -122,10 +134,5 @@ const createStyles = ({ colors, radii, spacing, touchTarget }: Theme) =>
       outlineWidth: 0,
     },
     inputAfterIcon: { paddingLeft: 10 },
-    multiline: {
-      minHeight: 112,
-      maxHeight: 200,
-      paddingVertical: spacing.md,
-      textAlignVertical: 'top',
-    },
+    multiline: { paddingVertical: spacing.md, textAlignVertical: 'top' },
   });

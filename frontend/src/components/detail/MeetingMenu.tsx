@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { shareSummary } from '../../store/export/thunks';
 import { renameMeeting } from '../../store/meetings/thunks';
 import { selectSummaryView } from '../../store/summaries/selectors';
-import { LANGUAGE_NAMES, type Lang } from '../../types/language';
+import type { Lang } from '../../types/language';
 import type { Meeting } from '../../types/meeting';
 import { titleSchema } from '../../utils/validation';
 import { AppText } from '../common/AppText';
@@ -45,7 +45,7 @@ export function MeetingMenu({
     value: 'share',
     icon: 'chatbubble-outline',
     label: t('detail.shareSummary'),
-    description: t('detail.shareDescription', { language: LANGUAGE_NAMES[summaryLang] }),
+    description: t('detail.shareDescription', { language: t(`common.languages.${summaryLang}`) }),
   };
   const options: SheetOption<MenuAction>[] = [
     ...(hasSummary ? [shareOption] : []),

@@ -34,6 +34,7 @@ export function TextEditSheet({
   const {
     control,
     handleSubmit,
+    setFocus,
     formState: { isDirty },
   } = useForm({
     defaultValues: { text: initialText },
@@ -53,6 +54,7 @@ export function TextEditSheet({
       isDirty={isDirty}
       isSaving={isRunning}
       error={errorMessage}
+      onOpened={() => setFocus('text')}
       onSave={submitForm}
       onClose={onClose}
     >
@@ -61,7 +63,6 @@ export function TextEditSheet({
         name="text"
         label={label}
         hint={hint}
-        autoFocus
         multiline={isMultiline}
         selectTextOnFocus={!isMultiline}
         enterKeyHint="done"

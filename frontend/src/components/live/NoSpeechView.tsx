@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLiveStatus } from '../../hooks/useLiveStatus';
-import { LANGUAGE_NAMES, type LanguagePair } from '../../types/language';
+import type { LanguagePair } from '../../types/language';
 import { StatusView } from '../common/StatusView';
 
 /** Takes the transcript's position until the first line arrives. */
@@ -27,8 +27,8 @@ export function NoSpeechView({ pair }: { pair: LanguagePair }): ReactNode {
       />
     );
   }
-  const source = LANGUAGE_NAMES[pair.sourceLang];
-  const target = LANGUAGE_NAMES[pair.targetLang];
+  const source = t(`common.languages.${pair.sourceLang}`);
+  const target = t(`common.languages.${pair.targetLang}`);
   return (
     <StatusView
       icon="mic"

@@ -9,6 +9,9 @@ import { AppText } from '../common/AppText';
 import { Spinner } from '../common/Spinner';
 import { TextGroup } from '../common/TextGroup';
 
+/** Keeps the card short enough to stay pinned above Subscribe. */
+const MAX_FONT_SCALE = 1.5;
+
 /** `offer` is null while the store is asked for the price. */
 export function OfferCard({ offer }: { offer: PlanOffer | null }): ReactNode {
   const { t } = useTranslation();
@@ -17,10 +20,12 @@ export function OfferCard({ offer }: { offer: PlanOffer | null }): ReactNode {
   return (
     <TextGroup style={styles.card}>
       <View style={styles.row}>
-        <AppText weight="semibold">{t('paywall.planName')}</AppText>
+        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} weight="semibold">
+          {t('paywall.planName')}
+        </AppText>
         {offer ? (
-          <AppText variant="label" color="textSecondary">
-            <AppText variant="heading" weight="bold">
+          <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="label" color="textSecondary">
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="heading" weight="bold">
               {offer.price}
             </AppText>
             {` ${t(`paywall.period.${offer.period}`)}`}
@@ -29,7 +34,7 @@ export function OfferCard({ offer }: { offer: PlanOffer | null }): ReactNode {
           <Spinner />
         )}
       </View>
-      <AppText variant="label" color="textSecondary">
+      <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="label" color="textSecondary">
         {t(offer ? 'paywall.renewal' : 'paywall.loadingPrice')}
       </AppText>
     </TextGroup>

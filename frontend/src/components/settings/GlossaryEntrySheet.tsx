@@ -27,6 +27,7 @@ export function GlossaryEntrySheet({ entry, onClose }: GlossaryEntrySheetProps):
   const {
     control,
     handleSubmit,
+    setFocus,
     formState: { isDirty },
   } = useForm({
     resolver: zodResolver(glossaryEntrySchema),
@@ -56,6 +57,9 @@ export function GlossaryEntrySheet({ entry, onClose }: GlossaryEntrySheetProps):
       isDirty={isDirty}
       isSaving={isRunning}
       error={isTermError ? null : errorMessage}
+      onOpened={() => {
+        if (!entry && !isDirty) setFocus('term');
+      }}
       onSave={submitForm}
       onClose={onClose}
     >
@@ -63,7 +67,6 @@ export function GlossaryEntrySheet({ entry, onClose }: GlossaryEntrySheetProps):
         {...sharedFieldProps}
         name="term"
         label={t('settings.glossary.term')}
-        autoFocus={!entry}
         error={isTermError ? errorMessage : null}
         onChangeText={clearError}
       />

@@ -9,7 +9,7 @@ import type { AppErrorCode } from '../../services/api/errors';
 import { selectUploadState } from '../../store/live/selectors';
 import type { SummaryView } from '../../store/summaries/selectors';
 import { requestSummaryInLang, retrySummary } from '../../store/summaries/thunks';
-import { LANGUAGE_NAMES, type Lang } from '../../types/language';
+import type { Lang } from '../../types/language';
 import { formatDuration } from '../../utils/format';
 import { StatusView } from '../common/StatusView';
 
@@ -93,7 +93,7 @@ export function SummaryStatus({ meetingId, lang, view }: SummaryStatusProps): Re
       case 'notRequested':
         return {
           icon: 'language-outline',
-          title: t('detail.summary.notRequestedTitle', { language: LANGUAGE_NAMES[lang] }),
+          title: t('detail.summary.notRequestedTitle', { language: t(`common.languages.${lang}`) }),
           message: t('detail.summary.notRequestedMessage'),
           action: {
             label: t('detail.summary.translate'),

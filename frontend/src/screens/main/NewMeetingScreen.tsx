@@ -39,7 +39,7 @@ function createFormSchema(lang: Lang) {
   return z.object({ title: z.string().overwrite(fillBlankTitle).pipe(titleSchema) });
 }
 
-export function NewMeetingScreen({ navigation }: RootScreenProps<'NewMeeting'>): ReactNode {
+export function NewMeetingScreen({ navigation, route }: RootScreenProps<'NewMeeting'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const store = useAppStore();
@@ -103,6 +103,9 @@ export function NewMeetingScreen({ navigation }: RootScreenProps<'NewMeeting'>):
           </>
         }
       >
+        {route.params?.isPlanNew && (
+          <Banner tone="info" icon="ribbon-outline" message={t('paywall.reason.active')} />
+        )}
         {!isOnline && (
           <Banner
             tone="warning"

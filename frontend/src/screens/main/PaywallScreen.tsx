@@ -24,10 +24,13 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
   const handleActivation = useEffectEvent(() => {
     device.playHaptic('success');
+    if (navigation.isFocused() && route.params.returnsToNewMeeting) {
+      // A toast would cover that sheet's title, so the sheet confirms the plan itself.
+      navigation.replace('NewMeeting', { isPlanNew: true });
+      return;
+    }
     showToast(t('paywall.reason.active'));
-    if (!navigation.isFocused()) return;
-    if (route.params.returnsToNewMeeting) navigation.replace('NewMeeting');
-    else navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   // A purchase, a restore and a pending purchase that is approved later all end here.

@@ -8,6 +8,7 @@ const TEXT_COLORS_BY_GROUND: Partial<Record<ColorName, ColorName[]>> = {
   background: ['text', 'textSecondary', 'textMuted', 'primary', 'error', 'warning', 'success'],
   card: ['text', 'textSecondary', 'textMuted', 'primary', 'error', 'warning', 'success'],
   chip: ['text', 'textSecondary', 'primary'],
+  thumb: ['primary'],
   border: ['textSecondary'],
   primary: ['onPrimary'],
   error: ['onError'],

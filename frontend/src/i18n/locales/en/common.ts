@@ -12,6 +12,8 @@ export const common = {
   from: 'From',
   to: 'To',
   readerLang: 'I read',
+  /** For sentences. A label shows each language's own name instead. */
+  languages: { zh: 'Chinese', en: 'English', vi: 'Vietnamese' },
   terms: 'Terms',
   privacy: 'Privacy',
   discard: {

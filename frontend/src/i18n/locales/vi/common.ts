@@ -15,6 +15,7 @@ export const common: Translation<typeof en> = {
   from: 'Từ',
   to: 'Sang',
   readerLang: 'Tôi đọc',
+  languages: { zh: 'tiếng\u00a0Trung', en: 'tiếng\u00a0Anh', vi: 'tiếng\u00a0Việt' },
   terms: 'Điều khoản',
   privacy: 'Bảo mật',
   discard: {

@@ -82,7 +82,7 @@ export const detail: Translation<typeof en> = {
     transcriptIsSafe: '{{reason}} Bản ghi vẫn an toàn trên điện thoại này.',
     nothingTitle: 'Không có gì để tóm tắt',
     nothingMessage: 'Không thu được lời nói nào. Lần sau hãy đặt điện thoại gần người nói hơn.',
-    notRequestedTitle: 'Chưa có tóm tắt bằng {{language}}',
+    notRequestedTitle: 'Chưa có bản tóm tắt {{language}}',
     notRequestedMessage: 'Tolka chỉ dịch bản tóm tắt một lần rồi lưu trên điện thoại này.',
     translate: 'Dịch bản tóm tắt',
   },

@@ -15,6 +15,7 @@ export const common: Translation<typeof en> = {
   from: '源语言',
   to: '目标语言',
   readerLang: '我的语言',
+  languages: { zh: '中文', en: '英语', vi: '越南语' },
   terms: '使用条款',
   privacy: '隐私政策',
   discard: {

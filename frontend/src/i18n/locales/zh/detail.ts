@@ -81,7 +81,7 @@ export const detail: Translation<typeof en> = {
     transcriptIsSafe: '{{reason}}记录已安全保存在这部手机上。',
     nothingTitle: '没有可总结的内容',
     nothingMessage: '没有录到任何发言。下次请把手机放得离发言人近一些。',
-    notRequestedTitle: '摘要还没有 {{language}} 版本',
+    notRequestedTitle: '还没有{{language}}摘要',
     notRequestedMessage: '摘要只需翻译一次，之后会保存在这部手机上。',
     translate: '翻译摘要',
   },

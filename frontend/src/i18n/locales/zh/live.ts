@@ -10,7 +10,7 @@ export const live: Translation<typeof en> = {
   swap: '互换语言',
   sourceLang: { title: '源语言', button: '源语言：{{language}}' },
   targetLang: { title: '目标语言', button: '目标语言：{{language}}' },
-  languagesChanged: '已切换为从 {{source}} 译成 {{target}}',
+  languagesChanged: '已切换为从{{source}}译成{{target}}',
   jumpToLatest: '回到最新',
   status: {
     connecting: '连接中',
@@ -26,7 +26,7 @@ export const live: Translation<typeof en> = {
     connectingTitle: '正在连接…',
     connectingMessage: '现在就可以发言，内容不会遗漏。',
     listeningTitle: '正在收音…',
-    listeningMessage: '请用 {{source}} 或 {{target}} 发言，原文和译文会在这里并排显示。',
+    listeningMessage: '请用{{source}}或{{target}}发言，原文和译文会在这里并排显示。',
     bufferingMessage: '请继续发言，重新连接后即会显示文字。',
     pausedTitle: '还没有发言',
     pausedMessage: '准备好后请点按“继续”。',

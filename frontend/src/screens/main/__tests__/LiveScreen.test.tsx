@@ -32,7 +32,7 @@ describe('controls', () => {
   it('announces the new pair after a swap', async () => {
     const { services } = await openRecordingMeeting();
     await pressButton('Swap languages');
-    expect(services.device.announcements).toContain('Translating from Tiếng Việt to English');
+    expect(services.device.announcements).toContain('Translating from Vietnamese to English');
   });
 
   it("tags a picker's option with its own language", async () => {

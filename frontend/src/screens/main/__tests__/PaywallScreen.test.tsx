@@ -42,6 +42,13 @@ it('opens New Meeting after a purchase', async () => {
   expect(await screen.findByText('New meeting')).toBeOnTheScreen();
 });
 
+it('confirms the plan inside New Meeting', async () => {
+  await openPaywall();
+  await screen.findByText(/per month/);
+  await pressButton('Subscribe');
+  expect(await screen.findByRole('alert', { name: 'Tolka Pro is active' })).toBeOnTheScreen();
+});
+
 it('opens New Meeting after a restore', async () => {
   const { billing } = await openPaywall();
   billing.state = 'active';
