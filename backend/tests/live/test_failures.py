@@ -9,7 +9,7 @@ from app.services.live.failures import ProcessorUnavailableError
 from app.services.live.utterance import PROBE_PCM
 from app.services.processors import ProcessorError
 from tests.live.audio import build_audio, build_utterances
-from tests.live.harness import describe_audio, open_connection
+from tests.live.harness import build_start, describe_audio, open_connection
 
 
 @pytest.fixture(autouse=True)
@@ -39,6 +39,13 @@ async def hold_meeting(connection, utterance_count=1):
 async def connection(clients):
     """Without partials, so that each utterance makes one request."""
     async with open_connection(clients, live_partials_enabled=False) as connection:
+        yield connection
+
+
+@pytest.fixture
+async def resumed_connection(clients):
+    start = build_start(next_segment_index=2)
+    async with open_connection(clients, start, live_partials_enabled=False) as connection:
         yield connection
 
 
@@ -78,6 +85,27 @@ async def test_third_rejection_in_a_row_is_not_acknowledged(connection, clients)
 
     assert len(connection.finals) == 2
     assert (max(connection.acks) + 1) * 100 <= connection.finals[-1].end_ms
+
+
+async def test_resumed_connection_loses_nothing_when_every_request_is_rejected(
+    resumed_connection, clients
+):
+    fail_requests(clients, 400, 400)
+
+    with pytest.RaisesGroup(ProcessorUnavailableError):
+        await hold_meeting(resumed_connection)
+
+    assert (resumed_connection.finals, set(resumed_connection.acks)) == ([], {-1})
+
+
+async def test_resumed_connection_rejects_an_utterance_when_the_probe_succeeds(
+    resumed_connection, clients
+):
+    fail_requests(clients, 400)
+
+    await hold_meeting(resumed_connection)
+
+    assert [final.original_text for final in resumed_connection.finals] == [""]
 
 
 async def test_success_resets_the_rejection_count(connection, clients):

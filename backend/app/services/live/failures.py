@@ -18,25 +18,48 @@ class ProcessorUnavailableError(Exception):
 
 
 async def transcribe_with_retries(
-    transcribe: Callable[[], Awaitable[str]], probe: Callable[[], Awaitable[object]]
+    transcribe: Callable[[], Awaitable[str]],
+    probe: Callable[[], Awaitable[object]],
+    *,
+    is_resumed: bool,
 ) -> str:
     """Return the transcript, or raise UtteranceRejectedError or ProcessorUnavailableError.
 
-    A 5xx rejects the utterance only if it occurs both before and after a successful probe. An
-    earlier utterance's success would not do: it says nothing about an outage that began since.
+    A resumed connection cannot know how many rejections preceded it, so there a rejection also
+    needs a successful probe. Otherwise each reconnect to a processor that rejects every request
+    would lose further utterances.
+    """
+    try:
+        return await _retry_server_errors(transcribe, probe)
+    except UtteranceRejectedError:
+        if is_resumed:
+            await _check_processor(probe)
+        raise
+
+
+async def _retry_server_errors(
+    transcribe: Callable[[], Awaitable[str]], probe: Callable[[], Awaitable[object]]
+) -> str:
+    """A 5xx rejects the utterance only if it occurs both before and after a successful probe.
+
+    An earlier utterance's success would not do: it says nothing about an outage that began since.
     """
     if (text := await _attempt(transcribe)) is not None:
         return text
     await asyncio.sleep(RETRY_DELAY_SECONDS)
     if (text := await _attempt(transcribe)) is not None:
         return text
+    await _check_processor(probe)
+    if (text := await _attempt(transcribe)) is not None:
+        return text
+    raise UtteranceRejectedError("transcription failed repeatedly with a 5xx status")
+
+
+async def _check_processor(probe: Callable[[], Awaitable[object]]) -> None:
     try:
         await probe()
     except ProcessorError as error:
         raise ProcessorUnavailableError(_describe_error(error)) from None
-    if (text := await _attempt(transcribe)) is not None:
-        return text
-    raise UtteranceRejectedError("transcription failed repeatedly with a 5xx status")
 
 
 async def _attempt(transcribe: Callable[[], Awaitable[str]]) -> str | None:

@@ -71,6 +71,7 @@ class Pipeline:
         self._utterance_services = UtteranceServices(
             processors=services.processors,
             glossary=start.glossary,
+            is_resumed=start.next_segment_index > 0,
             cooldown=services.cooldown,
             concurrency_limit=asyncio.Semaphore(services.settings.live_max_concurrent_utterances),
             on_partial=self._sequencer.notify_change,

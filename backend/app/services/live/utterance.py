@@ -29,6 +29,7 @@ class UtteranceServices:
 
     processors: Processors
     glossary: Sequence[GlossaryEntry]
+    is_resumed: bool
     cooldown: PartialCooldown
     concurrency_limit: asyncio.Semaphore
     on_partial: Callable[[], None]
@@ -65,11 +66,13 @@ class Utterance:
         Raises ProcessorUnavailableError.
         """
         self._translations.drop_waiting()
+        services = self._services
         try:
-            async with self._services.concurrency_limit:
+            async with services.concurrency_limit:
                 text = await transcribe_with_retries(
                     partial(self._transcriptions.resolve, clip),
-                    probe=partial(transcribe_speech, self._services.processors, PROBE_PCM),
+                    partial(transcribe_speech, services.processors, PROBE_PCM, services.glossary),
+                    is_resumed=services.is_resumed,
                 )
                 self.transcript.set_result(text)
                 if not text:
