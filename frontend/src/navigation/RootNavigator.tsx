@@ -38,6 +38,8 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactNod
             presentation: 'card',
             cardStyle: styles.fill,
             animation: isMotionReduced ? 'none' : undefined,
+            // Without animation a detached screen loses its layout, and its list mounts every row.
+            detachPreviousScreen: false,
           }}
         >
           {isSignedIn ? (
