@@ -6,6 +6,7 @@ import signal
 import sys
 from asyncio.subprocess import Process
 from contextlib import AsyncExitStack
+from types import FrameType
 
 import uvicorn
 from pydantic import ValidationError
@@ -20,6 +21,12 @@ from dev.seed import DEMO_EMAIL, DEMO_PASSWORD, seed_demo_account
 
 WORKER_COMMAND = ["celery", "--quiet", "-A", "app.worker", "worker"]
 GRACEFUL_SHUTDOWN_SECONDS = 2
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        """Never force the exit: one Ctrl-C arrives from both the terminal and the parent."""
+        self.should_exit = True
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -81,8 +88,8 @@ async def run_services(
         app = await stack.enter_async_context(open_dev_app(settings, environment))
         config = uvicorn.Config(app, arguments.host, arguments.port, **UVICORN_OPTIONS)
         config.timeout_graceful_shutdown = GRACEFUL_SHUTDOWN_SECONDS
-        server = uvicorn.Server(config)
-        # Uvicorn raises the signal again after it stops, which by default would skip the clean-up.
+        server = DevServer(config)
+        # Uvicorn handles signals only while it serves, but the children outlive that.
         for stop_signal in (signal.SIGINT, signal.SIGTERM):
             signal.signal(stop_signal, server.handle_exit)
 

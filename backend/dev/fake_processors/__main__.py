@@ -9,7 +9,7 @@ from dev.fake_processors import FakeProcessorConfig, create_demo_config, run_fak
 
 async def serve_forever(config: FakeProcessorConfig, port: int) -> None:
     async with run_fake_processors(config, port=port) as base_url:
-        print(base_url, flush=True)
+        print(f"Fake processors: {base_url}", flush=True)
         await asyncio.Event().wait()
 
 

@@ -69,6 +69,19 @@ async def test_signal_stops_every_child(run_dev_entry, stop_signal):
     assert not any(child.is_running() for child in children)
 
 
+async def test_repeated_sigint_still_shuts_down_gracefully(run_dev_entry, log_path):
+    async with run_dev_entry() as (process, client):
+        await wait_until_healthy(client, process)
+
+        process.send_signal(signal.SIGINT)
+        # Signals that are pending together are delivered as one.
+        await asyncio.sleep(0.02)
+        process.send_signal(signal.SIGINT)
+        await wait_for_exit(process)
+
+    assert "Application shutdown complete" in log_path.read_text()
+
+
 async def test_exit_of_a_child_fails_the_entry(run_dev_entry):
     async with run_dev_entry() as (process, client):
         await wait_until_healthy(client, process)
