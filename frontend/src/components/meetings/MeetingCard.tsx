@@ -87,7 +87,8 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     row: { marginBottom: spacing.md, overflow: 'visible' },
     card: { marginHorizontal: spacing.lg, padding: 0 },
-    actions: { paddingRight: spacing.lg },
+    // Inset by 1, or the button's colour shows at the card's anti-aliased corners.
+    actions: { paddingVertical: 1, paddingRight: spacing.lg + 1 },
     deleteAction: {
       flexGrow: 1,
       alignItems: 'center',
