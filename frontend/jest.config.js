@@ -23,5 +23,6 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: [createPlatformProject('ios'), createPlatformProject('android')],
-  testTimeout: 30_000,
+  // With a cold cache, the first screen test also transforms React Native's lazily loaded modules.
+  testTimeout: 120_000,
 };
