@@ -41,6 +41,12 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             {
+              target: toPaths(LAYERS.slice(1).flat()),
+              from: `${SOURCE}/navigation`,
+              except: ['./types.ts'],
+              message: 'Below the screens, import only the route types from navigation/.',
+            },
+            {
               target: [SOURCE, './frontend/index.ts'],
               from: ['./frontend/dev', './frontend/test'],
               message: 'Production code imports nothing from dev/ or test/.',
@@ -49,6 +55,7 @@ module.exports = defineConfig([
               target: [
                 `${SOURCE}/!(services)/**`,
                 `${SOURCE}/services/!(platform)/**`,
+                `${SOURCE}/services/*`,
                 `${SOURCE}/*`,
               ],
               from: `${SOURCE}/services/platform`,
