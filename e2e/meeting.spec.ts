@@ -121,6 +121,27 @@ test('the face-to-face view shows a third language in both languages of the pair
   await expect(getText(page, '大家好。')).toBeVisible();
 });
 
+test('the text size is remembered after a restart', async ({ page }) => {
+  await startMeeting(page);
+  await waitForLines(page, 1);
+  await getButton(page, 'Text size').click();
+  await page.getByRole('radio', { name: 'Extra large' }).click();
+  await expect(getText(page, 'Hello team.')).toHaveCSS('font-size', '24px');
+  await page.reload();
+  await getButton(page, 'Resume').click();
+  await expect(getText(page, 'Hello team.')).toHaveCSS('font-size', '24px');
+});
+
+test('the summary says when part of the meeting was not captured', async ({ page }) => {
+  await controlProcessors({ transcriptionStatus: 400 });
+  await startMeeting(page);
+  await expect(getLine(page, 0)).toContainText('Couldn’t transcribe this part');
+  await controlProcessors({ transcriptionStatus: 200 });
+  await expect(getText(page, 'Hello team.')).toBeVisible();
+  await endMeeting(page);
+  await expect(getText(page, /^Part of this meeting wasn’t captured/)).toBeVisible();
+});
+
 test('a line can be bookmarked during the meeting', async ({ page }) => {
   await startMeeting(page);
   await waitForLines(page, 1);
